@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+export const Point = z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) });
+export type Point = z.infer<typeof Point>;
+
+export const Bounds = z
+  .object({ south: Point.shape.lat, west: Point.shape.lon, north: Point.shape.lat, east: Point.shape.lon })
+  .meta({ id: 'Bounds' });
+export type Bounds = z.infer<typeof Bounds>;
+
+const EARTH_RADIUS_M = 6_371_000;
+const RADIANS = Math.PI / 180;
+
+/** The great-circle distance. */
+export function distanceM(a: Point, b: Point): number {
+  const north = Math.sin(((b.lat - a.lat) * RADIANS) / 2);
+  const east = Math.sin(((b.lon - a.lon) * RADIANS) / 2);
+  const chord = north * north + Math.cos(a.lat * RADIANS) * Math.cos(b.lat * RADIANS) * east * east;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(chord)));
+}

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { Availability, Day, Id, Instant, Text } from './values';
+
+export const RideKind = z.enum(['train', 'bus', 'tram', 'metro']);
+export type RideKind = z.infer<typeof RideKind>;
+
+export const Platforms = z.object({ platformPlanned: Text.optional(), platformActual: Text.optional() });
+export type Platforms = z.infer<typeof Platforms>;
+
+/** A platform that is announced where none was planned is no change. */
+export const isPlatformChanged = ({ platformPlanned, platformActual }: Platforms) =>
+  platformPlanned !== undefined && platformActual !== undefined && platformPlanned !== platformActual;
+
+/** A train at a station. */
+export const Call = Platforms.extend({
+  stationId: Id,
+  name: Text,
+  plannedArr: Instant.optional(),
+  plannedDep: Instant.optional(),
+  expectedArr: Instant.optional(),
+  expectedDep: Instant.optional(),
+  cancelled: z.boolean(),
+}).meta({ id: 'Call' });
+export type Call = z.infer<typeof Call>;
+
+/** What names a run and its train wherever it shows: in a leg, on a board and above its stops. */
+export const RunLabel = z.object({
+  kind: RideKind,
+  tripId: Id,
+  serviceDate: Day,
+  /** Tells apart the runs of a trip that `frequencies.txt` repeats. */
+  startTime: Text.optional(),
+  routeName: Text,
+  trainType: Text,
+  headsign: Text,
+  cancelled: z.boolean(),
+});
+export type RunLabel = z.infer<typeof RunLabel>;
+
+/** Left out when unknown. */
+export const Amenities = z.object({ stepFree: Availability.optional(), bike: Availability.optional() });
+
+export const Trip = RunLabel.extend({ ...Amenities.shape, calls: z.array(Call) }).meta({ id: 'Trip' });
+export type Trip = z.infer<typeof Trip>;

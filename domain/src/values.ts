@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+export const Instant = z.iso.datetime({ offset: true });
+
+/** A calendar day, `YYYY-MM-DD`. */
+export const Day = z.iso.date();
+
+/** 0 is Sunday. */
+export const Weekday = z.int().min(0).max(6);
+
+/** Text that PostgreSQL can store: it refuses NUL and half a surrogate pair. */
+export const Text = z
+  .string()
+  .refine((text) => !/[\0\p{Surrogate}]/u.test(text), 'Contains an invalid character');
+
+export const Id = Text.min(1).max(500);
+
+/** Most feeds say nothing about access, and unknown must never pass for yes. */
+export const Availability = z.enum(['yes', 'no', 'unknown']);
+export type Availability = z.infer<typeof Availability>;
