@@ -1,0 +1,13 @@
+import type { Mail, Mailer, SmsSender } from '@perron/server/mail/mailer';
+
+/** Stands in for mail and SMS by keeping what would have been sent. */
+export class Inbox {
+  readonly messages: Mail[] = [];
+  readonly mail: Mailer = { send: async (mail) => void this.messages.push(mail) };
+  readonly sms: SmsSender = { send: (to, text) => this.mail.send({ to, subject: 'SMS', text }) };
+
+  /** The newest sign-in code sent to this address or number. */
+  codeFor(recipient: string): string | undefined {
+    return this.messages.findLast(({ to }) => to === recipient)?.text.match(/\b\d{6}\b/)?.[0];
+  }
+}

@@ -1,0 +1,28 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import { MIGRATIONS_FOLDER } from '../folders';
+
+export function openDatabase(url: string) {
+  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 3000, keepAlive: true });
+  // An unheard error would end the process. The query that was under way reports it to its own caller.
+  const ignore = () => undefined;
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  return drizzle(pool, { casing: 'snake_case' });
+}
+
+/** Its pool is `$client`. */
+export type Database = ReturnType<typeof openDatabase>;
+export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+
+/** Safe when several processes start at once. */
+export async function migrateDatabase(db: Database): Promise<void> {
+  const client = await db.$client.connect();
+  try {
+    await client.query(`select pg_advisory_lock(hashtext('perron.migrations'))`);
+    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_FOLDER });
+  } finally {
+    // Closing the connection releases the lock, whatever went wrong.
+    client.release(true);
+  }
+}

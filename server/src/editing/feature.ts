@@ -1,0 +1,3 @@
+import type { Context, Feature } from '../feature';
+
+export const editingFeature = (_context: Context): Feature => ({});

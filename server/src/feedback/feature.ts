@@ -1,0 +1,3 @@
+import type { Context, Feature } from '../feature';
+
+export const feedbackFeature = (_context: Context): Feature => ({});

@@ -1,0 +1,4 @@
+import type { Context, Feature } from '../feature';
+import type { ProviderLock } from './provider-lock';
+
+export const timetableFeed = (_context: Context, _lock: ProviderLock): Feature => ({});

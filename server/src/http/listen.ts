@@ -1,0 +1,27 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+const DRAIN_MS = 10_000;
+
+export interface Listener {
+  port: number;
+  /** Stops accepting, and resolves once the requests under way are answered. */
+  close(): Promise<void>;
+}
+
+export async function listen(handler: RequestListener, port: number, host: string): Promise<Listener> {
+  // Longer than the usual proxy's 60 seconds, so that the proxy is the one to close an idle connection.
+  const server = createServer({ keepAliveTimeout: 65_000 }, handler).listen({ port, host, backlog: 4096 });
+  await once(server, 'listening');
+  return {
+    port: (server.address() as AddressInfo).port,
+    async close() {
+      const sweep = setInterval(() => server.closeIdleConnections(), 50);
+      const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
+      await once(server.close(), 'close');
+      clearInterval(sweep);
+      clearTimeout(deadline);
+    },
+  };
+}

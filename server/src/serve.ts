@@ -1,0 +1,18 @@
+import { once } from 'node:events';
+import { createServer } from './create-server';
+import { listen } from './http/listen';
+import type { Services } from './services';
+
+/** Runs the server as a process, until it is told to stop. */
+export async function serve(services: Services): Promise<void> {
+  const { settings, log, mail, sms, push } = services;
+  const server = await createServer(services);
+  const listener = await listen(server.handler, settings.PORT, settings.HOST);
+  const notSetUp = Object.entries({ mail, sms, push }).flatMap(([name, service]) => (service ? [] : [name]));
+  log.info({ port: listener.port, notSetUp }, 'Listening');
+
+  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  log.info('Stopping');
+  await listener.close();
+  await server.stop();
+}
