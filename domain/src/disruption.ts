@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { LiveState } from './network';
 import { Instant } from './values';
 
+const Period = z.object({ start: Instant, end: Instant.optional() });
+export type Period = z.infer<typeof Period>;
+
 export const Disruption = z
   .object({
     id: z.string(),
@@ -15,8 +18,11 @@ export const Disruption = z
     /** Empty for a general notice. */
     affectedStationIds: z.array(z.string()),
     mayNotRun: z.boolean().optional(),
+    /** Of the period under way, else of the next one. */
     start: Instant,
     end: Instant.optional(),
+    /** All that have not ended, in order; left out when there is only one. */
+    periods: z.array(Period).optional(),
     updatedAt: Instant,
   })
   .meta({ id: 'Disruption' });

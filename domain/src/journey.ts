@@ -40,8 +40,12 @@ export const Ride = LegEnds.extend({
   arrivalPlatformActual: Text.optional(),
   /** The calls between its ends. */
   stops: z.array(Call),
-  /** True when the traveller stays aboard from the leg before. */
+  /** True when the traveller stays aboard from the leg before. A join that is no stop has no `stationId`. */
   staySeated: z.boolean().optional(),
+  /** True when the train now runs through the station where this leg joins the one before. */
+  joinSkipped: z.boolean().optional(),
+  /** Those of the journey's disruptions that touch this leg. */
+  disruptionIds: z.array(Id).optional(),
   timetableChange: TimetableChange.optional(),
 }).meta({ id: 'Ride' });
 export type Ride = z.infer<typeof Ride>;

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { Disruption } from './disruption';
+import { LiveState } from './network';
 import { Availability, Day, Id, Instant, Text } from './values';
 
 export const RideKind = z.enum(['train', 'bus', 'tram', 'metro']);
@@ -40,5 +42,23 @@ export type RunLabel = z.infer<typeof RunLabel>;
 /** Left out when unknown. */
 export const Amenities = z.object({ stepFree: Availability.optional(), bike: Availability.optional() });
 
-export const Trip = RunLabel.extend({ ...Amenities.shape, calls: z.array(Call) }).meta({ id: 'Trip' });
+export const Trip = RunLabel.extend({
+  ...Amenities.shape,
+  /** Those of this one GTFS trip. */
+  calls: z.array(Call),
+  /** When the train runs as several trips: all its calls, from its true origin to its true destination. */
+  throughCalls: z.array(Call).optional(),
+}).meta({ id: 'Trip' });
 export type Trip = z.infer<typeof Trip>;
+
+/** The stops of the train, as a traveller knows it. */
+export const trainCalls = (trip: Trip) => trip.throughCalls ?? trip.calls;
+
+export const TripAnswer = z.object({
+  trip: Trip,
+  /** Those that touch this train. */
+  disruptions: z.array(Disruption),
+  updatedAt: Instant,
+  live: LiveState,
+});
+export type TripAnswer = z.infer<typeof TripAnswer>;
