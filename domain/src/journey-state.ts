@@ -1,5 +1,5 @@
 import { delayMinutes, punctuality } from './delay';
-import { isRide, type Change, type Journey, type Leg, type Ride, type Walk } from './journey';
+import { isRide, type Change, type Journey, type Leg, type Ride } from './journey';
 import { MINUTE_MS, toMs } from './time';
 import type { Call } from './trip';
 
@@ -15,9 +15,16 @@ export function arrivalMs(leg: Leg): number {
   return Math.max(toMs(leg.plannedArr), toMs(lastKnown ?? leg.expectedDep ?? 0));
 }
 
-export const journeyDepartureMs = ({ legs }: Legs) => departureMs(legs[0]);
+/** A journey's first and last leg. */
+export function outerLegs({ legs }: Legs): { first: Leg; last: Leg } {
+  const [first, last] = [legs[0], legs.at(-1)];
+  if (!first || !last) throw new Error('A journey has no legs');
+  return { first, last };
+}
 
-export const journeyArrivalMs = ({ legs }: Legs) => arrivalMs(legs[legs.length - 1]);
+export const journeyDepartureMs = (journey: Legs) => departureMs(outerLegs(journey).first);
+
+export const journeyArrivalMs = (journey: Legs) => arrivalMs(outerLegs(journey).last);
 
 /** The call at which one trip goes on as the next, unless the train does not stop there. */
 function joinCalls(before: Ride, after: Ride): Call[] {
@@ -62,7 +69,7 @@ const joinRides = (before: Ride, after: Ride): Ride => ({
 });
 
 /** The legs as the traveller lives them: trips that are joined by staying seated are one ride. */
-export function stagesOf({ legs }: Legs): (Walk | Ride)[] {
+export function stagesOf({ legs }: Legs): Leg[] {
   const stages: Leg[] = [];
   for (const leg of legs) {
     const before = stages.at(-1);
