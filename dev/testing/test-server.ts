@@ -4,7 +4,9 @@ import { stationPlace } from '@perron/domain/station';
 import { toInstant, type Moment } from '@perron/domain/time';
 import { listen } from '@perron/server/http/listen';
 import type { Services } from '@perron/server/services';
+import express from 'express';
 import supertest from 'supertest';
+import { appRoutes } from '../app-routes';
 import { scratchDatabase } from '../database';
 import { GtfsFeed } from '../feeds/gtfs-feed';
 import type { LiveEntity } from '../feeds/live-message';
@@ -51,7 +53,13 @@ export async function startTestServer({
   }
 
   let server = await boot();
-  const listener = await listen((request, response) => server.handler(request, response), 0, '127.0.0.1');
+  const app = express()
+    .use(
+      '/dev',
+      appRoutes(standIns.pushes, () => server.context),
+    )
+    .use((request, response) => server.handler(request, response));
+  const listener = await listen(app, 0, '127.0.0.1');
   const url = `http://127.0.0.1:${listener.port}`;
   const api = supertest(url);
 
@@ -113,7 +121,7 @@ export async function startTestServer({
     },
 
     async stop() {
-      await listener.close();
+      await listener.close(0);
       await server.stop();
       await feed.close();
       await database.drop();

@@ -6,8 +6,8 @@ const DRAIN_MS = 10_000;
 
 export interface Listener {
   port: number;
-  /** Stops accepting, and resolves once the requests under way are answered. */
-  close(): Promise<void>;
+  /** Stops accepting, and resolves once the requests under way are answered or the patience runs out. */
+  close(patienceMs?: number): Promise<void>;
 }
 
 export async function listen(handler: RequestListener, port: number, host: string): Promise<Listener> {
@@ -16,9 +16,9 @@ export async function listen(handler: RequestListener, port: number, host: strin
   await once(server, 'listening');
   return {
     port: (server.address() as AddressInfo).port,
-    async close() {
+    async close(patienceMs = DRAIN_MS) {
       const sweep = setInterval(() => server.closeIdleConnections(), 50);
-      const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
+      const deadline = setTimeout(() => server.closeAllConnections(), patienceMs);
       await once(server.close(), 'close');
       clearInterval(sweep);
       clearTimeout(deadline);
