@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { distanceM, Point } from './geo';
+import { LIMITS } from './limits';
 import { Id, Text } from './values';
 
 export const Place = Point.extend({
@@ -10,6 +11,27 @@ export const Place = Point.extend({
   stationId: Id.optional(),
 }).meta({ id: 'Place' });
 export type Place = z.infer<typeof Place>;
+
+const Degrees = z.string().trim().min(1).transform(Number);
+
+/** A point as a query string gives it. */
+export const PointQuery = z.object({
+  lat: Degrees.pipe(Point.shape.lat),
+  lon: Degrees.pipe(Point.shape.lon),
+});
+
+export const PlaceQuery = z.object({
+  q: Text.max(LIMITS.searchLength),
+  near: z
+    .string()
+    .regex(/^[^,]+,[^,]+$/, 'Expected lat,lon')
+    .transform((text) => {
+      const [lat = '', lon = ''] = text.split(',');
+      return { lat, lon };
+    })
+    .pipe(PointQuery)
+    .optional(),
+});
 
 export const PlaceList = z.object({ places: z.array(Place) });
 export type PlaceList = z.infer<typeof PlaceList>;
