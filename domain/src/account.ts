@@ -42,11 +42,13 @@ export const User = AlertPreferences.extend({
 }).meta({ id: 'User' });
 export type User = z.infer<typeof User>;
 
+export const Me = z.object({ user: User });
+
 export const Session = z.object({ token: z.string(), user: User });
 export type Session = z.infer<typeof Session>;
 
 export const PushRegistration = z.object({
-  token: Text.min(1).max(2000),
+  token: z.string().regex(/^[ -~]{1,2000}$/, 'Expected a device token'),
   platform: z.enum(['ios', 'android']),
   locale: Text.max(35).optional(),
 });

@@ -11,7 +11,7 @@ export const TripPreferences = z.object({
   /** Days on which a repeating trip is not made. */
   skipDates: z.array(Day).max(100).optional(),
   /** A repeating trip rests up to and including this day. */
-  pausedUntil: Day.optional(),
+  pausedUntil: Day.refine((day) => day < '3000', 'Too far ahead').optional(),
 });
 export type TripPreferences = z.infer<typeof TripPreferences>;
 
@@ -29,6 +29,10 @@ export const SavedTrip = SaveRequest.extend({
   checkedAt: Instant.optional(),
 }).meta({ id: 'SavedTrip' });
 export type SavedTrip = z.infer<typeof SavedTrip>;
+
+export const SaveAnswer = z.object({ savedTrip: SavedTrip });
+
+export const SavedTripList = z.object({ savedTrips: z.array(SavedTrip) });
 
 export const PushData = z.object({
   savedTripId: z.string(),

@@ -12,3 +12,6 @@ export interface Mailer {
 export interface SmsSender {
   send(phone: string, text: string): Promise<void>;
 }
+
+/** The receiving side will never take messages for this address or number. */
+export class RecipientRefused extends Error {}
