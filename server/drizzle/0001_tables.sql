@@ -1,0 +1,51 @@
+CREATE TABLE "known_installs" (
+	"user_id" uuid NOT NULL,
+	"install_hash" text NOT NULL,
+	"signed_in_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "known_installs_user_id_install_hash_pk" PRIMARY KEY("user_id","install_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"used_at" timestamp with time zone NOT NULL,
+	"push_token" text,
+	"platform" text,
+	"language" text DEFAULT 'en' NOT NULL,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash"),
+	CONSTRAINT "sessions_push_token_unique" UNIQUE("push_token")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"address_hash" text NOT NULL,
+	"install_hash" text NOT NULL,
+	"reserved" boolean NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries_left" smallint NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "sign_in_codes_address_hash_install_hash_pk" PRIMARY KEY("address_hash","install_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text,
+	"phone" text,
+	"editor" boolean DEFAULT false NOT NULL,
+	"notify" boolean DEFAULT true NOT NULL,
+	"threshold_min" smallint DEFAULT 5 NOT NULL,
+	"evening_before" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_phone_unique" UNIQUE("phone")
+);
+--> statement-breakpoint
+CREATE TABLE "allowances" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+ALTER TABLE "known_installs" ADD CONSTRAINT "known_installs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");
