@@ -27,7 +27,6 @@ export function createApp({ settings, log, snapshots }: Context, endpoints: Endp
   app.use(cors({ exposedHeaders: ['ETag', 'Retry-After'], maxAge: 7200 }));
   app.use(requestLimit(settings.REQUESTS_PER_MINUTE));
   app.use(compression());
-  app.use(express.json({ limit: '2mb', strict: false, type: () => true }));
 
   for (const { method, path, handle } of endpoints) app[method](path, handle);
   let document: object | undefined;

@@ -1,5 +1,6 @@
 import type { Request, Response } from 'express';
 import type { z } from 'zod';
+import { bodyReader, type Upload } from './body';
 import { Refusal } from './refusal';
 
 interface Description {
@@ -9,6 +10,7 @@ interface Description {
   summary: string;
   /** Of a success: by default 200, or 204 without a `response`. A handler may set another. */
   status?: number;
+  upload?: Upload;
 }
 
 interface Definition<Params, Query, Body, Answer, Actor> extends Description {
@@ -16,7 +18,7 @@ interface Definition<Params, Query, Body, Answer, Actor> extends Description {
   query?: z.ZodObject & z.ZodType<Query>;
   body?: z.ZodType<Body>;
   response?: z.ZodType<Answer>;
-  /** Finds who is calling from the bearer token, or refuses. It runs before the input is checked. */
+  /** Finds who is calling from the bearer token, or refuses. It runs before the input is read. */
   guard?: (request: Request) => Promise<Actor>;
 }
 
@@ -50,13 +52,16 @@ export function endpoint<Params, Query, Body, Answer = void, Actor = undefined>(
   handler: (call: Call<Params, Query, Body, Actor>) => NoInfer<Answer> | Promise<NoInfer<Answer>>,
 ): Endpoint {
   const status = definition.status ?? (definition.response ? 200 : 204);
+  const readBody = (definition.body ?? definition.upload) && bodyReader(definition.upload);
   return {
     ...definition,
     status,
     async handle(request, response) {
+      const actor = (await definition.guard?.(request)) as Actor;
+      await readBody?.(request, response);
       response.status(status);
       const answer = await handler({
-        actor: (await definition.guard?.(request)) as Actor,
+        actor,
         params: checked<Params>(definition.params, request.params),
         query: checked<Query>(definition.query, request.query),
         body: checked(definition.body, request.body),

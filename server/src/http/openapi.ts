@@ -10,6 +10,7 @@ const describe = ({
   params,
   query,
   body,
+  upload,
   response,
   guard,
 }: Endpoint): RouteConfig => ({
@@ -20,7 +21,9 @@ const describe = ({
   request: {
     params,
     query,
-    body: body && { required: true, content: { 'application/json': { schema: body } } },
+    body: upload
+      ? { required: true, content: { [upload.type]: {} } }
+      : body && { required: true, content: { 'application/json': { schema: body } } },
   },
   responses: {
     [status ?? 200]: {

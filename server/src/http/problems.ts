@@ -12,7 +12,6 @@ function asRefusal(error: unknown, log: Logger): Refusal {
 
   // Express and its body parser mark the client's faults with a status.
   const { status = 500 } = Object(error) as { status?: number };
-  if (status === 413) return new Refusal('too_large', 'The request body is over 2 MB.');
   if (status === 404) return new Refusal('not_found', 'Nothing is served at this address.');
   if (status < 500) return new Refusal('malformed_request', 'The address or the JSON body cannot be read.');
 

@@ -11,8 +11,8 @@ test('is alive but not ready before a timetable has loaded', async () => {
 test('refuses what it cannot read with a problem document', async () => {
   const { api } = await serverForTest();
   const refusals = [
-    await api.post('/v1/journeys').type('json').send('{"from":'),
-    await api.post('/v1/journeys').send({ padding: 'x'.repeat(3_000_000) }),
+    await api.post('/v1/auth/code').type('json').send('{"from":'),
+    await api.post('/v1/auth/code').send({ padding: 'x'.repeat(3_000_000) }),
     await api.get('/v1/nothing'),
   ];
   expect(refusals.map(({ status, type, body }) => [status, type, body.code])).toEqual([
