@@ -3,13 +3,14 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { MIGRATIONS_FOLDER } from '../folders';
 
-export function openDatabase(url: string) {
-  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 3000, keepAlive: true });
+export function openPool(url: string, max = 10): pg.Pool {
+  const pool = new pg.Pool({ connectionString: url, max, connectionTimeoutMillis: 3000, keepAlive: true });
   // An unheard error would end the process. The query that was under way reports it to its own caller.
   const ignore = () => undefined;
-  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  return drizzle(pool, { casing: 'snake_case' });
+  return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 }
+
+export const openDatabase = (url: string) => drizzle(openPool(url), { casing: 'snake_case' });
 
 /** Its pool is `$client`. */
 export type Database = ReturnType<typeof openDatabase>;
