@@ -1,0 +1,16 @@
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { ServicesContext, type Services } from './lib/services';
+
+const routes = require.context('./app', true, /\.tsx$/);
+
+void preventAutoHideAsync();
+
+/** The whole app. Each entry point hands in its own services. */
+export function Root({ services }: { services: Services }) {
+  return (
+    <ServicesContext value={services}>
+      <ExpoRoot context={routes} />
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,3 @@
+export function TripWatcher() {
+  return null;
+}

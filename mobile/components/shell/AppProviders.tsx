@@ -1,0 +1,30 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { PropsWithChildren } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ApiContext } from '../../lib/api/use-api';
+import { StationsProvider } from '../../lib/stations/use-stations';
+import { StoresContext } from '../../lib/storage/use-store';
+import { useStartUp } from '../../lib/use-start-up';
+import { SnackbarHost } from './SnackbarHost';
+import { Themed } from './Themed';
+
+export function AppProviders({ children }: PropsWithChildren) {
+  const { ready, api, queryClient, openStore } = useStartUp();
+  return (
+    <Themed>
+      {ready && (
+        <ApiContext value={api}>
+          <QueryClientProvider client={queryClient}>
+            <StoresContext value={openStore}>
+              <StationsProvider>
+                <GestureHandlerRootView>
+                  <SnackbarHost>{children}</SnackbarHost>
+                </GestureHandlerRootView>
+              </StationsProvider>
+            </StoresContext>
+          </QueryClientProvider>
+        </ApiContext>
+      )}
+    </Themed>
+  );
+}

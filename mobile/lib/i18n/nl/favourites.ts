@@ -1,0 +1,10 @@
+import type en from '../en/favourites';
+import type { Wording } from '../wording';
+
+export default {
+  title: 'Favorieten',
+  home: { name: 'Thuis', set: 'Thuis instellen', remove: 'Thuis verwijderen' },
+  work: { name: 'Werk', set: 'Werk instellen', remove: 'Werk verwijderen' },
+  star: '{{name}} aan favorieten toevoegen',
+  unstar: '{{name}} uit favorieten verwijderen',
+} satisfies Wording<typeof en>;

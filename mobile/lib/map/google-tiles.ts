@@ -1,0 +1,3 @@
+import type { TileSource } from './tile-source';
+
+export const googleTiles = (): TileSource | undefined => undefined;

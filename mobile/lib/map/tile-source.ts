@@ -1,0 +1,3 @@
+export interface TileSource {
+  tileUrl(tile: { z: number; x: number; y: number }): Promise<string>;
+}

@@ -1,0 +1,7 @@
+import type { PushChannel } from './push-channel';
+
+export const devicePush = (): PushChannel => ({
+  register: async () => null,
+  onMessage: () => () => undefined,
+  permissionState: async () => 'undetermined',
+});
