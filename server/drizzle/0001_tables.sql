@@ -40,6 +40,34 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_phone_unique" UNIQUE("phone")
 );
 --> statement-breakpoint
+CREATE TABLE "known_stations" (
+	"id" text PRIMARY KEY NOT NULL,
+	"station_id" text NOT NULL,
+	"name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "timetable_chunks" (
+	"hash" text NOT NULL,
+	"position" integer NOT NULL,
+	"bytes" "bytea" NOT NULL,
+	CONSTRAINT "timetable_chunks_hash_position_pk" PRIMARY KEY("hash","position")
+);
+--> statement-breakpoint
+CREATE TABLE "timetable_files" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"age" integer NOT NULL,
+	"first_day" integer NOT NULL,
+	"last_day" integer NOT NULL,
+	"overrun_days" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "timetable_sources" (
+	"source" text PRIMARY KEY NOT NULL,
+	"hash" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "allowances" (
 	"key" text PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -48,4 +76,5 @@ CREATE TABLE "allowances" (
 --> statement-breakpoint
 ALTER TABLE "known_installs" ADD CONSTRAINT "known_installs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "timetable_chunks" ADD CONSTRAINT "timetable_chunks_hash_timetable_files_hash_fk" FOREIGN KEY ("hash") REFERENCES "public"."timetable_files"("hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");

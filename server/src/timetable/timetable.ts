@@ -1,10 +1,12 @@
+import type { Bounds } from '@perron/domain/geo';
 import type { Credit } from '@perron/domain/network';
 import type { Station } from '@perron/domain/station';
-import type { RideKind } from '@perron/domain/trip';
+import type { Grouping } from '../gtfs/columns';
+import type { Route } from '../gtfs/routes';
+import type { Period, Service } from '../gtfs/services';
 
-/** Bits of `calls.flags`. A call with neither is a train passing through. */
-export const BOARDS = 1;
-export const ALIGHTS = 2;
+export { ALIGHTS, BOARDS } from '../gtfs/calls';
+export type { Route };
 
 /** Values of the `stepFree` and `bike` columns, as in GTFS; 0 is unknown. */
 export const YES = 1;
@@ -12,13 +14,47 @@ export const NO = 2;
 
 export type PlanStation = Omit<Station, 'hasRealtime'>;
 
-export interface Route {
-  id: string;
-  agencyId: string;
-  type: number;
-  kind: RideKind;
-  shortName: string;
-  longName: string;
+/** A station, or a point that trains only pass. */
+export type Spot = Pick<Station, 'id' | 'name' | 'lat' | 'lon'>;
+
+/** A station that can be walked to from another. */
+export interface Neighbour {
+  station: number;
+  distanceM: number;
+  /** How long the feed says that the walk takes, or 0. */
+  feedSeconds: number;
+}
+
+/** What a transfer rule asks of the arriving or the departing train. -1 and '' stand for any. */
+export interface RuleEnd {
+  station: number;
+  stop: number;
+  routeId: string;
+  /** The first run of a trip that repeats by frequency stands for them all. */
+  trip: number;
+}
+
+export interface TransferRule {
+  file: number;
+  from: RuleEnd;
+  to: RuleEnd;
+  /** Of the rules that fit a change, the one with the highest rank holds. */
+  rank: number;
+  /** Infinity where changing is forbidden. */
+  seconds: number;
+  isTimed: boolean;
+}
+
+/** A trip that the vehicle of another may go on as, on the days when both run. */
+export interface Continuation {
+  from: number;
+  to: number;
+  /** How many service days later `to` runs. */
+  daysLater: number;
+  /** False where travellers must get off all the same. */
+  isSeated: boolean;
+  /** True when `transfers.txt` says so, which overrules what a shared block suggests. */
+  isStated: boolean;
 }
 
 /**
@@ -39,15 +75,28 @@ export interface Timetable {
   latestTime: number;
   longestRunSeconds: number;
 
+  /** The days that each file covers, newest first. A day comes from the first that covers it. */
+  files: Period[];
+  /** Around the central 90% of the stations. */
+  bounds: Bounds;
+
+  agencies: { id: string; name: string }[];
   stations: PlanStation[];
+  passingPoints: Spot[];
+  /** Several may have the same id. */
   routes: Route[];
+  services: Service[];
   /** Headsigns and train numbers; the first is ''. */
   texts: string[];
 
   stops: {
     ids: string[];
+    /** The stops in the order of their ids. */
+    byId: Int32Array;
     /** -1 where nobody ever boards or alights. */
     station: Int32Array;
+    /** The station, or else the number of stations plus the passing point. */
+    place: Int32Array;
     /** '' when the feed gives none. */
     platforms: string[];
     stepFree: Uint8Array;
@@ -56,6 +105,13 @@ export interface Timetable {
   /** One GTFS trip id has several entries when it repeats by frequency, or stands in several files. */
   trips: {
     ids: string[];
+    /** The trips in the order of their ids. */
+    byId: Int32Array;
+    file: Uint16Array;
+    /** The first run of a trip that repeats by frequency, and -1 for other trips. */
+    template: Int32Array;
+    /** -1 when unknown. */
+    direction: Int8Array;
     route: Int32Array;
     service: Int32Array;
     headsign: Int32Array;
@@ -67,6 +123,8 @@ export interface Timetable {
   };
 
   calls: {
+    trip: Int32Array;
+    /** As in `stop_times.txt`. The platform may depend on the day: see `plannedStop`. */
     stop: Int32Array;
     arrival: Int32Array;
     departure: Int32Array;
@@ -74,4 +132,23 @@ export interface Timetable {
     sequence: Int32Array;
     headsign: Int32Array;
   };
+
+  /** By station, in order of departure, without trains that pass through. */
+  stationCalls: Grouping;
+  /** The stop that a call uses on the days of a service, in the order of the calls. */
+  platformOverrides: { call: Int32Array; service: Int32Array; stop: Int32Array };
+
+  /** By station. */
+  neighbours: Neighbour[][];
+  transfers: {
+    /** In the order of their `keys`. */
+    rules: TransferRule[];
+    keys: Float64Array;
+    /** By station: 1 where the time a change needs can depend on the trains or their platforms. */
+    particular: Uint8Array;
+    /** By trip. No rule tells apart two trips of one group at the same stop. */
+    group: Int32Array;
+  };
+  /** Grouped by `from`, the soonest first, and by `to`. */
+  continuations: { all: Continuation[]; onward: Grouping; former: Grouping };
 }

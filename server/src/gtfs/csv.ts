@@ -1,0 +1,133 @@
+import Papa from 'papaparse';
+import { FEED_LIMITS } from './limits';
+import { FeedError, type Problems } from './problems';
+
+export interface Table<Column extends string> {
+  file: string;
+  needs: readonly Column[];
+  may?: readonly Column[];
+}
+
+/** A view of the row being read: trimmed, and '' where the file has nothing. Copy what must outlast the visit. */
+export type Row<Column extends string> = Readonly<Record<Column, string>>;
+
+/** Returns what is wrong with the row, if anything is. */
+export type Visit<Column extends string> = (row: Row<Column>, line: number) => string | undefined;
+
+const DELIMITER = /[,;\t|]/;
+const MOST_LINES_ABOVE_HEADER = 20;
+const LONGEST_QUOTED_VALUE = 10_000;
+
+const countLineEnds = (text: string) => text.split('\n').length - 1;
+
+/** Takes a table's text piece by piece and visits its rows, with their line numbers. */
+export class CsvReader<Column extends string> {
+  #unread = '';
+  #line = 1;
+  #delimiter = ',';
+  #cells: string[] = [];
+  #row?: Row<Column>;
+  #missing: readonly Column[];
+  #hasText = false;
+
+  constructor(
+    private readonly table: Table<Column>,
+    private readonly visit: Visit<Column>,
+    private readonly problems: Problems,
+  ) {
+    this.#missing = table.needs;
+  }
+
+  write(piece: string): void {
+    // A return at the very end waits, since its line feed may come with the next piece.
+    this.#unread = (this.#unread + piece).replace(/\r\r?\n|\r(?!\r?$)/g, '\n');
+    this.#readWholeLines(false);
+    if (this.#unread.length > FEED_LIMITS.lineLength) {
+      throw new FeedError(`${this.table.file} line ${this.#line} is over a million characters long.`);
+    }
+  }
+
+  end(): void {
+    this.#unread += '\n';
+    this.#readWholeLines(true);
+    if (!this.#row && this.#hasText) this.#refuseHeader();
+  }
+
+  #parse(text: string) {
+    return Papa.parse<string[]>(text, { delimiter: this.#delimiter, newline: '\n', fastMode: false });
+  }
+
+  #readWholeLines(atEnd: boolean): void {
+    const row = (this.#row ??= this.#findHeader());
+    const end = this.#unread.lastIndexOf('\n');
+    if (!row || end < 0) return;
+
+    const text = this.#unread.slice(0, end);
+    const { data, errors } = this.#parse(text);
+    const [{ code, index = 0 } = {} as Partial<Papa.ParseError>] = errors;
+    if (!atEnd && code === 'MissingQuotes' && end - index < LONGEST_QUOTED_VALUE) return;
+    this.#unread = this.#unread.slice(end + 1);
+
+    const undecoded = text.indexOf('\uFFFD');
+    if (undecoded >= 0) {
+      const line = this.#line + countLineEnds(text.slice(0, undecoded));
+      this.problems.add(this.table.file, line, 'this text is not UTF-8. Save the file as UTF-8.');
+    }
+
+    // A stray quote would swallow the rows after it, so near one each line is read by itself.
+    const records =
+      errors.length > 0 || text === '' ? text.split('\n').map((line) => this.#cellsOf(line)) : data;
+    const maySpanLines = text.includes('"');
+    for (this.#cells of records) {
+      const fault = this.#cells.some((cell) => cell.trim()) && this.visit(row, this.#line);
+      if (fault) this.problems.add(this.table.file, this.#line, fault);
+      this.#line++;
+      if (!maySpanLines) continue;
+      for (const cell of this.#cells) if (cell.includes('\n')) this.#line += countLineEnds(cell);
+    }
+  }
+
+  #cellsOf(line: string): string[] {
+    const { data, errors } = this.#parse(line);
+    const isUnclosed = errors.some(({ code }) => code === 'MissingQuotes');
+    return isUnclosed ? line.replaceAll('"', '').split(this.#delimiter) : (data[0] ?? []);
+  }
+
+  /** Passes over what a spreadsheet may put above the header. */
+  #findHeader(): Row<Column> | undefined {
+    const { file, needs, may = [] } = this.table;
+    for (let end; (end = this.#unread.indexOf('\n')) >= 0;) {
+      const line = this.#unread.slice(0, end);
+      this.#unread = this.#unread.slice(end + 1);
+      if (line.includes('\0')) throw new FeedError(`${file} is not UTF-8 text. Save it as UTF-8.`);
+      if (this.#line++ > MOST_LINES_ABOVE_HEADER) this.#refuseHeader();
+      this.#hasText ||= line.trim() !== '';
+
+      this.#delimiter = DELIMITER.exec(line.trim())?.[0] ?? ',';
+      const names = this.#cellsOf(line).map((name) => name.replaceAll('"', '').trim().toLowerCase());
+      const missing = needs.filter((column) => !names.includes(column));
+      if (missing.length < this.#missing.length) this.#missing = missing;
+      const columns = [...needs, ...may];
+      if (missing.length === 0 && columns.some((column) => names.includes(column))) {
+        return this.#viewOf(columns, names);
+      }
+    }
+    return undefined;
+  }
+
+  #viewOf(columns: Column[], names: string[]): Row<Column> {
+    const row = {} as Row<Column>;
+    for (const column of columns) {
+      const index = names.indexOf(column);
+      Object.defineProperty(row, column, {
+        get: index < 0 ? () => '' : () => this.#cells[index]?.trim() ?? '',
+      });
+    }
+    return row;
+  }
+
+  #refuseHeader(): never {
+    const lack = this.#missing.length > 0 ? `column ${this.#missing.join(', ')}` : 'header';
+    throw new FeedError(`${this.table.file} has no ${lack}.`);
+  }
+}
