@@ -9,22 +9,29 @@ export { DAY_SECONDS };
 /** `YYYY-MM-DD` in days since 1970. */
 export const dayOf = (date: string) => Date.parse(date) / DAY_MS;
 
-export const dateOf = (day: number) => toInstant(day * DAY_MS).slice(0, 10);
+const MOST_DAYS_KEPT = 5000;
 
-const MOST_ORIGINS_KEPT = 5000;
-const originsOf = perPlan(() => new Map<number, number>());
+/** Works something out once for each day. Requests can name any day, so the memory has a bound. */
+function perDay<T>(work: (day: number) => T): (day: number) => T {
+  const known = new Map<number, T>();
+  return (day) => {
+    let value = known.get(day);
+    if (value === undefined) {
+      if (known.size === MOST_DAYS_KEPT) known.clear();
+      known.set(day, (value = work(day)));
+    }
+    return value;
+  };
+}
+
+export const dateOf = perDay((day) => toInstant(day * DAY_MS).slice(0, 10));
+
+const originsOf = perPlan(({ timeZone }) =>
+  perDay((day) => localMoment(dateOf(day), '12:00', timeZone) / 1000 - DAY_SECONDS / 2),
+);
 
 /** What a service day's times count from, in seconds since 1970. It is not midnight when the clocks change. */
-export function dayOrigin(plan: Timetable, day: number): number {
-  const origins = originsOf(plan);
-  let origin = origins.get(day);
-  if (origin === undefined) {
-    if (origins.size === MOST_ORIGINS_KEPT) origins.clear();
-    origin = localMoment(dateOf(day), '12:00', plan.timeZone) / 1000 - DAY_SECONDS / 2;
-    origins.set(day, origin);
-  }
-  return origin;
-}
+export const dayOrigin = (plan: Timetable, day: number) => originsOf(plan)(day);
 
 /** Which of these files, listed newest first, a day comes from; -1 when none covers it. */
 const fileOfDay = (files: Period[], day: number) => files.findIndex((file) => covers(file, day));

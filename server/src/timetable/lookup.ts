@@ -14,18 +14,22 @@ const stationIndexes = perPlan(({ stations }) => {
 /** Also finds a station by an id that was merged into it, or that it had in an earlier timetable. */
 export const findStation = (plan: Timetable, id: string) => stationIndexes(plan).get(id);
 
-function findAll({ ids, byId }: { ids: string[]; byId: Int32Array }, id: string): number[] {
+const stopIndexes = perPlan(({ stops: { ids } }) => {
+  const indexes = new Map<string, number>();
+  for (let stop = ids.length - 1; stop >= 0; stop--) indexes.set(ids[stop], stop);
+  return indexes;
+});
+
+/** Where files disagree about a stop, the newest one's. */
+export const findStop = (plan: Timetable, id: string) => stopIndexes(plan).get(id);
+
+/** Every entry of a GTFS trip: one for each file that has it, and for each repeat by frequency. */
+export function findTrips({ trips: { ids, byId } }: Timetable, id: string): number[] {
   const found: number[] = [];
   let at = bisect(byId.length, (index) => ids[byId[index]] < id);
   while (at < byId.length && ids[byId[at]] === id) found.push(byId[at++]);
   return found;
 }
-
-/** Where files disagree about a stop, the newest one's. */
-export const findStop = (plan: Timetable, id: string) => findAll(plan.stops, id).at(0);
-
-/** Every entry of a GTFS trip: one for each file that has it, and for each repeat by frequency. */
-export const findTrips = (plan: Timetable, id: string) => findAll(plan.trips, id);
 
 export function placeOfStop(
   { stops, stations, passingPoints }: Pick<Timetable, 'stops' | 'stations' | 'passingPoints'>,

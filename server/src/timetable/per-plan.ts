@@ -1,11 +1,13 @@
 import type { Timetable } from './timetable';
 
-/** Derives something from a plan on first use, and keeps it for as long as that plan lives. */
-export function perPlan<T extends object>(derive: (plan: Timetable) => T): (plan: Timetable) => T {
-  const derived = new WeakMap<Timetable, T>();
-  return (plan) => {
-    let value = derived.get(plan);
-    if (!value) derived.set(plan, (value = derive(plan)));
+/** Works a value out on first use, and keeps it for as long as its source lives. */
+export function derived<Source extends object, T>(derive: (source: Source) => T): (source: Source) => T {
+  const values = new WeakMap<Source, T>();
+  return (source) => {
+    let value = values.get(source);
+    if (value === undefined) values.set(source, (value = derive(source)));
     return value;
   };
 }
+
+export const perPlan = <T>(derive: (plan: Timetable) => T) => derived(derive);

@@ -91,8 +91,6 @@ export interface Timetable {
 
   stops: {
     ids: string[];
-    /** The stops in the order of their ids. */
-    byId: Int32Array;
     /** -1 where nobody ever boards or alights. */
     station: Int32Array;
     /** The station, or else the number of stations plus the passing point. */

@@ -2,15 +2,12 @@ import type { Feed } from '../../gtfs/read-feed';
 import type { Stop } from '../../gtfs/stops';
 import type { PlanStation, Spot, Timetable } from '../timetable';
 import { gatherStations } from './gather-stations';
-import { compareIds, isClose, nameKey, namesakeFinder } from './namesakes';
+import { isClose, nameKey, namesakeFinder } from './namesakes';
 
 /** An id that a station has had, with the id, name and position of the station that it last led to. */
 export interface KnownStation extends Spot {
   stationId: string;
 }
-
-export const sortedById = (ids: string[]) =>
-  Int32Array.from([...ids.keys()].sort((a, b) => compareIds(ids[a], ids[b])));
 
 /** The stations of all files. Each id leads to one of them, and the newest file has the first say. */
 class StationRegister {
@@ -82,10 +79,8 @@ export function buildPlaces(feeds: Feed[], history: KnownStation[]) {
   });
 
   const listed = [...entries.values()];
-  const ids = listed.map(({ stop }) => stop.id);
   const stops: Timetable['stops'] = {
-    ids,
-    byId: sortedById(ids),
+    ids: listed.map(({ stop }) => stop.id),
     station: Int32Array.from(listed, ({ place }) => (place < stations.length ? place : -1)),
     place: Int32Array.from(listed, ({ place }) => place),
     platforms: listed.map(({ stop }) => stop.platform),

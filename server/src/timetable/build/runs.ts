@@ -4,7 +4,7 @@ import type { Feed } from '../../gtfs/read-feed';
 import type { Service } from '../../gtfs/services';
 import type { Trip } from '../../gtfs/trips';
 import type { Route, Timetable } from '../timetable';
-import { sortedById } from './places';
+import { compareIds } from './namesakes';
 
 /** A trip of the plan: a trip of a feed, `shift` seconds later where it repeats by frequency. */
 interface Entry {
@@ -97,7 +97,7 @@ export function buildRuns(sources: Sources) {
   const ids = entries.map(({ trip }) => trip.id);
   const trips: Timetable['trips'] = {
     ids,
-    byId: sortedById(ids),
+    byId: new Int32Array([...ids.keys()].sort((a, b) => compareIds(ids[a], ids[b]))),
     file: new Uint16Array(entries.map(({ file }) => file)),
     template: new Int32Array(column((trip) => (trip.starts && tripIndexes.get(trip)) ?? -1)),
     direction: new Int8Array(column(({ direction }) => direction)),
