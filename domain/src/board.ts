@@ -3,16 +3,25 @@ import { LiveState } from './network';
 import { Platforms, RunLabel } from './trip';
 import { Instant } from './values';
 
-export const Departure = RunLabel.extend({
+const BoardRow = RunLabel.extend({
   ...Platforms.shape,
   stationId: z.string(),
   plannedTime: Instant,
   expectedTime: Instant.optional(),
   delayMin: z.int(),
+});
+
+export const Departure = BoardRow.extend({
+  /** The last station that it still serves, when it will not reach its destination. */
+  endsAt: z.string().optional(),
 }).meta({ id: 'Departure' });
 export type Departure = z.infer<typeof Departure>;
 
-export const Arrival = Departure.extend({ origin: z.string() }).meta({ id: 'Arrival' });
+export const Arrival = BoardRow.extend({
+  origin: z.string(),
+  /** The first station that it still serves, when it does not come all the way. */
+  startsAt: z.string().optional(),
+}).meta({ id: 'Arrival' });
 export type Arrival = z.infer<typeof Arrival>;
 
 const Board = z.object({ updatedAt: Instant, live: LiveState });

@@ -112,10 +112,14 @@ export function changeBetween(before: Ride, after: Ride, neededMin: number): Cha
   };
 }
 
+const isLate = (ride: Ride) =>
+  punctuality(departureDelayMin(ride)) === 'late' || punctuality(arrivalDelayMin(ride)) === 'late';
+
 /** An alternative is an option that is worth showing only because of the live situation. */
 export function statusOf(journey: Legs, isAlternative: boolean): Journey['status'] {
-  if (journey.legs.some((leg) => isRide(leg) && leg.cancelled)) return 'cancelled';
-  if (punctuality(journeyDelayMin(journey)) === 'late') return 'delayed';
+  const rides = ridesOf(journey);
+  if (rides.some((ride) => ride.cancelled)) return 'cancelled';
+  if (rides.some(isLate)) return 'delayed';
   return isAlternative ? 'alternative' : 'normal';
 }
 

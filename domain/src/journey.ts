@@ -74,6 +74,8 @@ export const Journey = z
     plannedArrival: Instant,
     transfers: z.int().min(0),
     status: z.enum(['normal', 'delayed', 'cancelled', 'alternative']),
+    /** True when it was offered only because of the live situation, whatever its status. */
+    alternative: z.boolean().optional(),
     /** One per transfer. */
     changes: z.array(Change),
     disruptionIds: z.array(Id),

@@ -36,6 +36,8 @@ export const RunLabel = z.object({
   trainType: Text,
   headsign: Text,
   cancelled: z.boolean(),
+  /** True for a train that is not in the timetable. */
+  extra: z.boolean().optional(),
 });
 export type RunLabel = z.infer<typeof RunLabel>;
 

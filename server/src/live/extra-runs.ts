@@ -1,0 +1,161 @@
+import { localDay } from '@perron/domain/time';
+import { isTrainNumber, parseDate, parseTime } from '../gtfs/values';
+import { DAY_SECONDS, dayOf, dayOrigin, runsOn } from '../timetable/calendar';
+import { headsignOf, routeName, trainType } from '../timetable/labels';
+import { findStation, findStop, findTrips, plannedStop } from '../timetable/lookup';
+import { ALIGHTS, BOARDS, type Route, type Timetable } from '../timetable/timetable';
+import { matchCalls } from './match-calls';
+import { startOf } from './match-run';
+import { epochSeconds, sent, type StopEvent, type StopUpdate, type TripUpdate } from './message';
+import { asPlanned, plannedCalls, plannedRun, trainOf } from './planned-run';
+import { neverBackwards, predict } from './predict';
+import { findRoute } from './route-trips';
+import type { ExtraTrain, LiveRun, Run } from './snapshot';
+
+/** An extra train further than this from the feed's own time is a mistake. */
+const FURTHEST_DAYS = 100;
+const NOBODY = 1;
+
+const isNear = (time: number, feedTime: number) => Math.abs(time - feedTime) < FURTHEST_DAYS * DAY_SECONDS;
+
+/** Extra trains get their own numbers once the sources are merged. */
+const unnumbered = (plan: Timetable, day: number): Run => ({ trip: plan.trips.ids.length, day });
+
+/** A call that an update lists. Its planned times are in seconds since 1970. */
+interface ListedCall {
+  stop: number;
+  arrival: number;
+  departure: number;
+}
+
+function namedStop(plan: Timetable, { stopId, stopTimeProperties }: StopUpdate): number | undefined {
+  const id = (stopId || stopTimeProperties?.assignedStopId || '').trim();
+  const stop = findStop(plan, id);
+  const station = stop === undefined ? findStation(plan, id) : undefined;
+  if (station === undefined) return stop;
+  const { stops } = plan;
+  const bare = stops.station.findIndex((each, index) => each === station && !stops.platforms[index]);
+  return bare < 0 ? undefined : bare;
+}
+
+function plannedTime(event: StopEvent | null | undefined, timetabled: number | undefined) {
+  const time = epochSeconds(event?.time);
+  return epochSeconds(event?.scheduledTime) ?? timetabled ?? (time && time - (event?.delay ?? 0));
+}
+
+function renamed(train: ExtraTrain, { tripProperties }: TripUpdate): ExtraTrain {
+  const headsign = tripProperties?.tripHeadsign?.trim() ?? '';
+  const number = tripProperties?.tripShortName?.trim() || (isTrainNumber(headsign) ? headsign : '');
+  return {
+    ...train,
+    headsign: headsign && !isTrainNumber(headsign) ? headsign : train.headsign,
+    routeName: number ? routeName(train.trainType, number) : train.routeName,
+  };
+}
+
+/** A run whose updates are its whole list of calls. Those without a time or a known station are left out. */
+function listedRun(
+  plan: Timetable,
+  update: TripUpdate,
+  feedTime: number,
+  train: Omit<ExtraTrain, 'headsign'>,
+  replaced?: { day: number; calls: Map<StopUpdate, ListedCall> },
+): LiveRun | undefined {
+  const calls = (update.stopTimeUpdate ?? []).flatMap((each) => {
+    const former = replaced?.calls.get(each);
+    const stop = namedStop(plan, each) ?? former?.stop;
+    const arrival = plannedTime(each.arrival ?? each.departure, former?.arrival);
+    const departure = plannedTime(each.departure ?? each.arrival, former?.departure);
+    if (stop === undefined || plan.stops.station[stop] < 0 || !arrival || !departure) return [];
+    if (!isNear(arrival, feedTime) || !isNear(departure, feedTime)) return [];
+    return { update: each, stop, plannedStop: former?.stop ?? stop, arrival, departure };
+  });
+  if (calls.length < 2) return undefined;
+
+  const { startDate } = update.trip;
+  const day =
+    replaced?.day ??
+    (startDate ? parseDate(startDate) : dayOf(localDay(calls[0].departure * 1000, plan.timeZone)));
+  if (!isNear(day * DAY_SECONDS, feedTime)) return undefined;
+
+  const origin = dayOrigin(plan, day);
+  const planned = {
+    stop: Int32Array.from(calls, (call) => call.plannedStop),
+    flags: Uint8Array.from(calls, ({ update: { stopTimeProperties: properties } }) => {
+      return (
+        (properties?.pickupType === NOBODY ? 0 : BOARDS) | (properties?.dropOffType === NOBODY ? 0 : ALIGHTS)
+      );
+    }),
+    arrival: Int32Array.from(calls, (call) => call.arrival - origin),
+    departure: Int32Array.from(calls, (call) => call.departure - origin),
+  };
+  neverBackwards(planned);
+  const headsign = plan.stations[plan.stops.station[calls[calls.length - 1].stop]].name;
+  const run = asPlanned(unnumbered(plan, day), planned, renamed({ ...train, headsign }, update));
+  return predict(plan, run, calls, sent(update, 'delay'));
+}
+
+/** Without a route that we keep, it counts as a train only if all its stops are ours: it may be a city bus. */
+function routeOfNew(plan: Timetable, { trip, stopTimeUpdate }: TripUpdate): Route | undefined {
+  const id = trip.routeId?.trim() ?? '';
+  const route = findRoute(plan, id);
+  if (route || (id && stopTimeUpdate?.some((each) => namedStop(plan, each) === undefined))) return route;
+  const like = plan.routes.find(({ kind }) => kind === 'train') ?? plan.routes[0];
+  return { ...like, id, shortName: '', longName: '' };
+}
+
+/** A NEW or ADDED trip. */
+export function newRun(plan: Timetable, update: TripUpdate, feedTime: number): LiveRun | undefined {
+  const tripId = update.trip.tripId?.trim();
+  const route = routeOfNew(plan, update);
+  if (!tripId || !route) return undefined;
+  return listedRun(plan, update, feedTime, {
+    route,
+    direction: sent(update.trip, 'directionId') ?? -1,
+    isReplacement: false,
+    kind: route.kind,
+    tripId,
+    // Some feeds add a train under the id of the one that it copies.
+    startTime: (findTrips(plan, tripId).length > 0 && update.trip.startTime) || undefined,
+    trainType: trainType(route),
+    routeName: trainType(route),
+  });
+}
+
+/** The run that a REPLACEMENT puts in the place of a timetabled one. Calls that both have keep their plan. */
+export function replacementRun(plan: Timetable, update: TripUpdate, feedTime: number, { trip, day }: Run) {
+  const former = plannedRun(plan, { trip, day });
+  const origin = dayOrigin(plan, day);
+  const calls = new Map<StopUpdate, ListedCall>();
+  matchCalls(plan, former, trip, update.stopTimeUpdate ?? []).forEach((named, position) => {
+    if (!named) return;
+    calls.set(named.update, {
+      stop: plannedStop(plan, plan.trips.firstCall[trip] + position, day),
+      arrival: origin + former.arrival[position],
+      departure: origin + former.departure[position],
+    });
+  });
+  return listedRun(plan, update, feedTime, { ...trainOf(plan, trip), isReplacement: true }, { day, calls });
+}
+
+/** A DUPLICATED trip: a copy under another id, moved to another start. */
+export function copiedRun(plan: Timetable, update: TripUpdate, feedTime: number): LiveRun | undefined {
+  const { tripId, startDate, startTime } = update.tripProperties ?? {};
+  const [day, start] = [parseDate(startDate ?? ''), parseTime(startTime ?? '')];
+  const originals = findTrips(plan, update.trip.tripId?.trim() ?? '');
+  if (!tripId || originals.length === 0 || !isNear(day * DAY_SECONDS + start, feedTime)) return undefined;
+
+  const trip = originals.find((each) => runsOn(plan, each, day)) ?? originals[0];
+  const { arrival, departure, ...stops } = plannedCalls(plan, trip);
+  const moved = (time: number) => time + start - startOf(plan, trip);
+  const train = {
+    ...trainOf(plan, trip),
+    tripId,
+    startTime: undefined,
+    headsign: headsignOf(plan, plan.trips.firstCall[trip], day),
+    isReplacement: false,
+  };
+  const planned = { ...stops, arrival: arrival.map(moved), departure: departure.map(moved) };
+  const run = asPlanned(unnumbered(plan, day), planned, renamed(train, update));
+  return predict(plan, run, matchCalls(plan, run, trip, update.stopTimeUpdate ?? []), sent(update, 'delay'));
+}
