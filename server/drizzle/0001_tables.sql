@@ -40,6 +40,14 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_phone_unique" UNIQUE("phone")
 );
 --> statement-breakpoint
+CREATE TABLE "live_messages" (
+	"source" text PRIMARY KEY NOT NULL,
+	"revision" uuid NOT NULL,
+	"bytes" "bytea" NOT NULL,
+	"received_at" timestamp with time zone NOT NULL,
+	"alerts_since" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "known_stations" (
 	"id" text PRIMARY KEY NOT NULL,
 	"station_id" text NOT NULL,
