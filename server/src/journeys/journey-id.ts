@@ -1,0 +1,36 @@
+import { hash } from 'node:crypto';
+import type { Walk } from '@perron/domain/journey';
+import type { RunView } from '../live/run-view';
+import type { RunSpan } from '../live/snapshot';
+import { runsOn } from '../timetable/calendar';
+import { callsAt, placeOfStop } from '../timetable/lookup';
+import type { Timetable } from '../timetable/timetable';
+
+/** Whether another train leaves that station at the same time, and also arrives somewhere when this one does. */
+function hasTwin(plan: Timetable, { planned }: RunView, { trip, day, from, to }: RunSpan): boolean {
+  const [station, time] = [plan.stops.station[planned.stop[from]], planned.departure[from]];
+  if (station < 0) return false;
+  return callsAt(plan, station, time, time).some((call) => {
+    const other = plan.calls.trip[call];
+    if (other === trip || !runsOn(plan, other, day)) return false;
+    return plan.calls.arrival
+      .subarray(call + 1, plan.trips.firstCall[other + 1])
+      .includes(planned.arrival[to]);
+  });
+}
+
+/** Trip ids change with each import, so a ride is known by its stations and times wherever those suffice. */
+export function rideKey(plan: Timetable, view: RunView, span: RunSpan): string {
+  const { stop, arrival, departure } = view.planned;
+  const ends = `${span.day}\t${placeOfStop(plan, stop[span.from]).id}\t${placeOfStop(plan, stop[span.to]).id}`;
+  const extra = view.live?.extra;
+  // The planned times of an extra train may move with each message.
+  if (extra && !extra.isReplacement) return `${ends}\t${extra.tripId}\t${extra.startTime}`;
+  const times = `${departure[span.from]}\t${arrival[span.to]}`;
+  return `${ends}\t${times}\t${hasTwin(plan, view, span) ? view.train.tripId : ''}`;
+}
+
+export const walkKey = ({ fromPlace, toPlace, plannedDep }: Walk) =>
+  [fromPlace.lat, fromPlace.lon, toPlace.lat, toPlace.lon, plannedDep].join('\t');
+
+export const journeyId = (keys: string[]) => hash('sha256', keys.join('\n'), 'base64url').slice(0, 22);
