@@ -12,6 +12,9 @@ const DECISIVE = ['calendar.txt', 'calendar_dates.txt', 'frequencies.txt', 'tran
 const DISPENSABLE = ['translations.txt', 'stop_time_overrides.txt', 'feed_info.txt', 'attributions.txt'];
 const SMALL_TABLE_BYTES = 16 * 2 ** 20;
 
+/** Many tools write headers that disagree in small ways. The checksum is what proves a table whole. */
+const ZIP_OPTIONS = { strictness: 'tolerant', checkSignature: true, useWebWorkers: false } as const;
+
 const reasonOf = (error: unknown) => (error instanceof Error ? error.message : String(error));
 
 /** The tables by their base name, wherever in the zip their folder is. */
@@ -49,11 +52,9 @@ export class Archive {
     if (zip.size > FEED_LIMITS.packedBytes) {
       throw new FeedError(`The file is over the limit of ${megabytes(FEED_LIMITS.packedBytes)}.`);
     }
-    const entries = await new ZipReader(zip, { checkSignature: true, useWebWorkers: false })
-      .getEntries()
-      .catch((error: unknown) => {
-        throw new FeedError(`This is not a zip file, or only part of one (${reasonOf(error)}).`);
-      });
+    const entries = await new ZipReader(zip, ZIP_OPTIONS).getEntries().catch((error: unknown) => {
+      throw new FeedError(`This is not a zip file, or only part of one (${reasonOf(error)}).`);
+    });
     const tables = findTables(entries.filter((entry) => !entry.directory));
     const missing = REQUIRED.filter((file) => !tables.has(file));
     if (missing.length > 0) throw new FeedError(`The zip has no ${missing.join(', ')}.`);
