@@ -8,10 +8,11 @@ import type { Context, Feature } from '../feature';
 import { callerLanguages } from '../http/caller';
 import { endpoint } from '../http/endpoint';
 import { Refusal } from '../http/refusal';
+import { findRun } from '../live/find-run';
 import type { Snapshot } from '../live/snapshot';
 import { findStation } from '../timetable/lookup';
 import { arrivalBoard, departureBoard } from './board';
-import { describeTrip, disruptionIdsOfTrain, findRun } from './trip';
+import { describeTrip, disruptionIdsOfTrain } from './trip';
 
 function boardEndpoint<Board>(
   { snapshots, clock }: Context,
@@ -53,7 +54,9 @@ const tripEndpoint = ({ snapshots, clock }: Context) =>
       const [snapshot, nowMs] = [snapshots.current(), clock.now()];
       const serviceDate = date ?? localDay(nowMs, snapshot.plan.timeZone);
       const view = findRun(snapshot, { tripId, serviceDate, startTime });
-      if (!view) throw new Refusal('not_found', 'No trip with this id runs on that date.');
+      if (!view || view.state === 'deleted') {
+        throw new Refusal('not_found', 'No trip with this id runs on that date.');
+      }
       const disruptionIds = disruptionIdsOfTrain(snapshot, view, nowMs);
       return {
         trip: describeTrip(snapshot, view),

@@ -1,22 +1,10 @@
 import { toMs } from '@perron/domain/time';
 import type { Call, Trip } from '@perron/domain/trip';
 import { disruptionIdsOf } from '../disruptions/affected';
-import { findExtra, type RunName } from '../live/extras';
 import { joinedRuns, type Way } from '../live/joined-runs';
-import { describedTrips } from '../live/match-run';
 import { RunView } from '../live/run-view';
 import type { Snapshot } from '../live/snapshot';
-import { dateOf, dayOf, runsOn } from '../timetable/calendar';
-
-/** Nothing if it does not run that day. Without `startTime`, a trip that repeats gives its first run. */
-export function findRun(snapshot: Snapshot, name: RunName): RunView | undefined {
-  const { plan, overlay } = snapshot;
-  const day = dayOf(name.serviceDate);
-  const trip = describedTrips(plan, name).find((each) => runsOn(plan, each, day));
-  const run = findExtra(overlay, name) ?? (trip === undefined ? undefined : { trip, day });
-  const view = run && new RunView(snapshot, run);
-  return view?.state === 'deleted' ? undefined : view;
-}
+import { dateOf } from '../timetable/calendar';
 
 /** The runs that make up the whole train, in order. */
 function partsOfTrain(snapshot: Snapshot, view: RunView): RunView[] {

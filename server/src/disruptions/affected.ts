@@ -2,9 +2,10 @@ import type { Disruption } from '@perron/domain/disruption';
 import type { Journey, Ride } from '@perron/domain/journey';
 import { arrivalMs, departureMs, stationIdsOfRide } from '@perron/domain/journey-state';
 import { toMs } from '@perron/domain/time';
-import { derived, remembered } from '../live/derived';
+import { remembered } from '../live/remembered';
 import type { Snapshot, Train } from '../live/snapshot';
 import { dayOf } from '../timetable/calendar';
+import { derived } from '../timetable/per-plan';
 import { describeNotice, isShown, noticesOf, overlaps, type Notice } from './notices';
 import { fitsTrain, type Target } from './targets';
 

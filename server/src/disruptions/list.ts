@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Disruption } from '@perron/domain/disruption';
 import { toMs } from '@perron/domain/time';
-import { remembered } from '../live/derived';
+import { remembered } from '../live/remembered';
 import type { FeedAlert } from '../live/feed-alert';
 import type { Snapshot } from '../live/snapshot';
 import { describeNotice, isShown, noticesOf } from './notices';

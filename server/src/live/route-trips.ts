@@ -1,5 +1,5 @@
+import { derived } from '../timetable/per-plan';
 import type { Timetable } from '../timetable/timetable';
-import { derived } from './derived';
 
 const tripsByRoute = derived(({ routes, trips }: Timetable) => {
   const byId = new Map(routes.map(({ id }) => [id, [] as number[]]));

@@ -9,9 +9,3 @@ export function remembered<Key, Value>(store: Store<Key, Value>, key: Key, work:
   if (value === undefined) store.set(key, (value = work(key)));
   return value;
 }
-
-/** Works a value out once for each source, and keeps it for as long as that source lives. */
-export function derived<Source extends object, Value>(work: (source: Source) => Value) {
-  const values = new WeakMap<Source, Value>();
-  return (source: Source) => remembered(values, source, work);
-}
