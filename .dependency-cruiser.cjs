@@ -25,7 +25,7 @@ module.exports = {
     serverLayer('gtfs', []),
     serverLayer('timetable', ['gtfs']),
     serverLayer('live', ['timetable', 'gtfs']),
-    serverLayer('router', ['live', 'timetable']),
+    serverLayer('router', ['live', 'timetable', 'gtfs']),
     forbid('lib-draws-nothing', '^mobile/lib/', '^mobile/(app|components)/'),
     forbid('routes-only-compose', '^mobile/components/', '^mobile/app/'),
     {

@@ -23,6 +23,7 @@ export default defineConfig(
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       // tsc and dependency-cruiser check names and imports, and far more quickly.
       'no-undef': 'off',
+      '@typescript-eslint/no-redeclare': 'off',
       'import/default': 'off',
       'import/export': 'off',
       'import/named': 'off',

@@ -1,1 +1,32 @@
-export default {};
+export default {
+  unavailable: 'The map cannot load right now',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  you: 'Your position',
+  cluster: '{{count}} stations, zoom in',
+  ofStation: 'Map of {{name}}',
+  ofWalk: 'Map of the walk from {{from}} to {{to}}',
+  nearby: {
+    title: 'Nearby',
+    label: 'Map of stations',
+    showMe: 'Show my position',
+    nearYou: 'Nearest to you',
+    onMap: 'On this map',
+    locating: 'Finding your position…',
+    denied: 'Location is off for Perron. Allow it in your settings to see the stations near you.',
+    unavailable: 'Your position cannot be found right now.',
+  },
+  pick: {
+    title: 'Pick on map',
+    label: 'Map to pick a point on',
+    hint: 'Drag or tap the map to move the pin.',
+    naming: 'Finding the address…',
+    choose: 'Choose this point',
+  },
+  cache: {
+    clear: 'Clear map cache',
+    used: '{{used}} MB of {{limit}} MB used',
+    cleared: 'Map cache cleared',
+    notCleared: 'The map cache could not be cleared. Try again.',
+  },
+};
