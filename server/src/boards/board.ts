@@ -6,6 +6,7 @@ import { RunView } from '../live/run-view';
 import type { Snapshot } from '../live/snapshot';
 import { DAY_SECONDS, dayOrigin } from '../timetable/calendar';
 import { ALIGHTS, BOARDS } from '../timetable/timetable';
+import { oncePerTrain } from './coupled-trains';
 import { stationCalls, type BoardEvent, type StationCall } from './station-calls';
 import { farEnd } from './far-end';
 
@@ -43,7 +44,7 @@ function arrivalOf(snapshot: Snapshot, call: StationCall): Arrival | undefined {
   return found && Object.assign(found.row, { origin: found.plannedEnd, startsAt: found.earlyEnd });
 }
 
-function boardOf<Row extends { cancelled: boolean }>(
+function boardOf<Row extends Departure | Arrival>(
   event: BoardEvent,
   describe: (snapshot: Snapshot, call: StationCall) => Row | undefined,
   snapshot: Snapshot,
@@ -56,7 +57,7 @@ function boardOf<Row extends { cancelled: boolean }>(
   const rows = stationCalls(snapshot, station, event, from, until)
     .map((call) => describe(snapshot, call))
     .filter((row) => row !== undefined);
-  if (rows.length > 0) return { rows };
+  if (rows.length > 0) return { rows: oncePerTrain(rows) };
 
   const first = Math.max(until, dayOrigin(plan, plan.firstDay));
   const last = Math.min(
