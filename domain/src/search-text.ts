@@ -53,15 +53,17 @@ for (const [short, ...longs] of ABBREVIATIONS) {
   for (const long of longs) OTHER_FORMS.set(long, [...(OTHER_FORMS.get(long) ?? []), short]);
 }
 
-/** A word as `searchWords` gives it, then the other ways that people write it. */
-export type Spellings = [string, ...string[]];
+const otherForms = (word: string) =>
+  word.endsWith('str') ? [`${word}asse`, `${word}aat`] : (OTHER_FORMS.get(word) ?? []);
 
-/** For "München Hbf": munchen or muenchen, then hbf or hauptbahnhof. */
-export function wordSpellings(name: string): Spellings[] {
+/**
+ * For each word of a name: the word itself, the other ways that people write it, and last the name from there
+ * on run together. "München Hbf" gives munchen, muenchen and munchenhbf, then hbf and hauptbahnhof.
+ */
+export function wordForms(name: string): string[][] {
   const spelledOut = name.replace(/[äöüøå]/gi, (letter) => DIGRAPHS[letter.toLowerCase()] ?? letter);
   const digraphs = spelledOut === name ? [] : searchWords(spelledOut);
-  return searchWords(name).map((word, at) => {
-    const digraph = digraphs[at] ?? word;
-    return [word, ...(digraph === word ? [] : [digraph]), ...(OTHER_FORMS.get(word) ?? [])];
-  });
+  return searchWords(name).map((word, at, words) => [
+    ...new Set([word, digraphs[at] ?? word, ...otherForms(word), words.slice(at).join('')]),
+  ]);
 }

@@ -1,5 +1,6 @@
 import { distanceM, type Point } from './geo';
-import { searchWords, wordSpellings } from './search-text';
+import { searchWords, wordForms } from './search-text';
+import { oneSlipFrom } from './slips';
 import type { Station } from './station';
 import { WordIndex } from './word-index';
 
@@ -18,7 +19,6 @@ interface StationMatch<S> {
 
 interface Name<S> {
   station: S;
-  /** For each word: its spellings, and the name from there on run together ("shertogenbosch"). */
   forms: string[][];
   /** How many words at the start only say "station". */
   lead: number;
@@ -34,12 +34,8 @@ const leadOf = (words: string[]) => STATION_WORDS.exec(words.join(' '))?.[0].spl
 
 function namesOf<S extends Searchable>(station: S): Name<S>[] {
   return [...new Set([station.name, ...Object.values(station.names)])].map((name) => {
-    const spellings = wordSpellings(name);
-    const words = spellings.map(([word]) => word);
-    const forms = spellings.map((own, at) =>
-      at < words.length - 1 ? [...own, words.slice(at).join('')] : own,
-    );
-    return { station, forms, lead: leadOf(words) };
+    const forms = wordForms(name);
+    return { station, forms, lead: leadOf(forms.map(([word = '']) => word)) };
   });
 }
 
@@ -114,7 +110,8 @@ export function stationMatcher<S extends Searchable>(stations: readonly S[]) {
       const unknown = typed.filter((word) => !index.hasStart(word));
       typed.forEach((word, at) => {
         if (unknown.some((other) => other !== word) || /^\d+$/.test(word)) return;
-        for (const correction of index.corrections(word, nothingYet && word.length > SHORTEST_CORRECTED)) {
+        const mayBeCutShort = nothingYet && word.length > SHORTEST_CORRECTED;
+        for (const correction of index.words.filter(oneSlipFrom(word, mayBeCutShort))) {
           gather([...typed.slice(0, at), correction, ...typed.slice(at + 1)], SCORE.corrected);
         }
       });

@@ -1,45 +1,98 @@
+import { nearest, type Point } from '@perron/domain/geo';
+import { baseLanguage } from '@perron/domain/language';
 import type { Credit } from '@perron/domain/network';
-import { NamedPoint, PlaceList, PlaceQuery, PointQuery } from '@perron/domain/place';
-import { stationPlace } from '@perron/domain/station';
-import { stationSearch } from '@perron/domain/station-search';
+import { NamedPoint, PlaceList, PlaceQuery, PointQuery, type Place } from '@perron/domain/place';
+import { stationName, stationPlace } from '@perron/domain/station';
+import { stationMatcher } from '@perron/domain/station-search';
+import type { Request } from 'express';
 import type { Context, Feature } from '../feature';
+import { callerLanguages } from '../http/caller';
 import { endpoint } from '../http/endpoint';
+import { perPlan } from '../timetable/per-plan';
+import type { PlanStation } from '../timetable/timetable';
+import { ImportedData } from './imported-data';
+import { findPlaces } from './lookup';
+import { placeAt } from './reverse';
 
 interface PlacesFeature extends Feature {
   /** One for each source of the imported places, so none means no addresses. Answers from memory. */
   credits: () => Credit[];
 }
 
-export const placesFeature = ({ snapshots }: Context): PlacesFeature => ({
-  credits: () => [],
-  endpoints: [
-    endpoint(
-      {
-        method: 'get',
-        path: '/v1/places',
-        summary: 'Find stations, addresses and places',
-        query: PlaceQuery,
-        response: PlaceList,
-      },
-      ({ query }) => ({
-        places: stationSearch(snapshots.current().plan.stations)(query.q, query).map(stationPlace),
-      }),
-    ),
-    endpoint(
-      {
-        method: 'get',
-        path: '/v1/places/reverse',
-        summary: 'Name a point on the map',
-        query: PointQuery,
-        response: NamedPoint,
-      },
-      ({ query }) => ({
-        place: {
-          type: 'address' as const,
-          label: `${query.lat.toFixed(5)}, ${query.lon.toFixed(5)}`,
-          ...query,
-        },
-      }),
-    ),
-  ],
+const AT_STATION_M = 300;
+
+const indexStations = (stations: PlanStation[]) => ({
+  stations,
+  match: stationMatcher(stations),
+  busiest: stations.toSorted((a, b) => b.dailyDepartures - a.dailyDepartures).at(0),
 });
+
+const stationsOf = perPlan((plan) => indexStations(plan.stations));
+
+const nameFor = (request: Request, station: PlanStation) =>
+  stationName(station, baseLanguage(callerLanguages(request)[0] ?? ''));
+
+const coordinates = ({ lat, lon }: Point) => `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+
+export function placesFeature(context: Context): PlacesFeature {
+  const { snapshots, log } = context;
+  const imported = new ImportedData(context);
+  const stationIndex = () => (snapshots.ready ? stationsOf(snapshots.current().plan) : indexStations([]));
+
+  const search = endpoint(
+    {
+      method: 'get',
+      path: '/v1/places',
+      summary: 'Find stations, addresses and named places, best first',
+      query: PlaceQuery,
+      response: PlaceList,
+    },
+    async ({ query: { q, near }, request, response }) => {
+      const index = stationIndex();
+      const stationMatches = index.match(q, { near });
+      const matches = (await imported.read((db) => findPlaces(db, q, { near, hub: index.busiest }))) ?? [];
+      const stationsWhere = (corrected: boolean): Place[] =>
+        stationMatches
+          .filter((match) => match.corrected === corrected)
+          .map(({ station }) => ({ ...stationPlace(station), label: nameFor(request, station) }));
+      const placesWhere = (exact: boolean) =>
+        matches.filter((match) => match.exact === exact).map(({ place }) => place);
+      response.vary('Accept-Language');
+      return {
+        places: [
+          ...stationsWhere(false),
+          ...placesWhere(true),
+          ...stationsWhere(true),
+          ...placesWhere(false),
+        ],
+      };
+    },
+  );
+
+  const reverse = endpoint(
+    {
+      method: 'get',
+      path: '/v1/places/reverse',
+      summary: 'Name a point on the map',
+      query: PointQuery,
+      response: NamedPoint,
+    },
+    async ({ query: point, request, response }): Promise<NamedPoint> => {
+      response.vary('Accept-Language');
+      const place = await imported.read((db) => placeAt(db, point));
+      if (place) return { place: { ...place, ...point } };
+      const station = nearest(stationIndex().stations, point, AT_STATION_M);
+      if (station) return { place: { type: 'poi', label: nameFor(request, station), ...point } };
+      return { place: { type: 'address', label: coordinates(point), ...point } };
+    },
+  );
+
+  return {
+    endpoints: [search, reverse],
+    credits: () => imported.credits,
+    async start() {
+      await imported.check();
+      if (imported.credits.length === 0) log.info('No addresses are set up: run the import-places command');
+    },
+  };
+}

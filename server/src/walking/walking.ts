@@ -1,8 +1,13 @@
-import type { Point } from '@perron/domain/geo';
+import { distanceM, type Point } from '@perron/domain/geo';
 import type { Walk } from '@perron/domain/journey';
 import { LIMITS } from '@perron/domain/limits';
-import { estimatedWalkM } from '@perron/domain/walking';
 import type { Context } from '../feature';
+import { BLOCKS } from '../places/grid';
+import { ImportedData } from '../places/imported-data';
+import { SNAP_REACH_M } from './snap';
+import { StreetMap } from './street-map';
+import { TileStore } from './tile-store';
+import { walksOn } from './walks';
 
 export interface FoundWalk {
   distanceM: number;
@@ -15,10 +20,21 @@ export interface Walking {
   from(origin: Point, targets: Point[], options: { stepFree?: boolean }): Promise<(FoundWalk | undefined)[]>;
 }
 
-export const createWalking = (_context: Context): Walking => ({
-  from: async (origin, targets) =>
-    targets.map((target) => {
-      const distanceM = estimatedWalkM(origin, target);
-      return distanceM > LIMITS.walkM ? undefined : { distanceM, trace: () => ({ estimated: true }) };
-    }),
-});
+/** The cells that a walk within the limit to any of the targets could touch. */
+function cellsBetween(origin: Point, targets: Point[]): number[] {
+  const inReach = targets.filter((target) => distanceM(origin, target) <= LIMITS.walkM);
+  const reachM = LIMITS.walkM + SNAP_REACH_M;
+  return BLOCKS.within(reachM, origin).filter((cell) =>
+    inReach.some((target) => BLOCKS.gapM(cell, origin) + BLOCKS.gapM(cell, target) <= reachM),
+  );
+}
+
+export function createWalking(context: Pick<Context, 'db' | 'log' | 'schedule'>): Walking {
+  const store = new TileStore(new ImportedData(context));
+  return {
+    async from(origin, targets, { stepFree = false }) {
+      const tiles = await store.load(cellsBetween(origin, targets));
+      return walksOn(new StreetMap(tiles, origin, stepFree), origin, targets);
+    },
+  };
+}

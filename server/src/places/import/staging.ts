@@ -1,0 +1,89 @@
+import { sql, type SQLWrapper } from 'drizzle-orm';
+import type { Transaction } from '../../db/database';
+
+const ITEMS_IN_MEMORY = 50_000;
+const ITEMS_PER_ROW = 50;
+const ROWS_PER_FETCH = 1000;
+
+/** Sends the rows as one JSON value, which is many times quicker than a parameter for each field. */
+export async function insertMany(tx: Transaction, table: SQLWrapper, rows: object[]): Promise<void> {
+  if (rows.length === 0) return;
+  const columns = sql.join(Object.keys(rows[0]).map(sql.identifier), sql`, `);
+  await tx.execute(sql`
+    insert into ${table} (${columns})
+    select ${columns} from json_populate_recordset(null::${table}, ${JSON.stringify(rows)})`);
+}
+
+/** Groups more items than memory holds, by way of a temporary table that PostgreSQL sorts. */
+export class Staging<Item> {
+  readonly #waiting = new Map<string, Item[]>();
+  #waitingItems = 0;
+  #rows = 0;
+
+  private constructor(
+    private readonly tx: Transaction,
+    private readonly table: SQLWrapper,
+  ) {}
+
+  static async create<Item>(tx: Transaction, name: string): Promise<Staging<Item>> {
+    const table = sql.identifier(name);
+    await tx.execute(
+      sql`create temporary table ${table} (key text collate "C", turn integer, items json) on commit drop`,
+    );
+    // Compressing what is read only once would take longer than writing it.
+    await tx.execute(
+      sql`alter table ${table} alter items set storage external, set (toast_tuple_target = 8160)`,
+    );
+    return new Staging(tx, table);
+  }
+
+  add(key: string, item: Item): void {
+    const others = this.#waiting.get(key);
+    if (others) others.push(item);
+    else this.#waiting.set(key, [item]);
+    this.#waitingItems++;
+  }
+
+  async flushIfFull(): Promise<void> {
+    if (this.#waitingItems >= ITEMS_IN_MEMORY) await this.#flush();
+  }
+
+  /** Some whole groups at a time, each in the order of adding, with the share of the work that is then done. */
+  async *groups(): AsyncGenerator<[Map<string, Item[]>, number]> {
+    const { tx, table } = this;
+    await this.#flush();
+    await tx.execute(
+      sql`declare ${table} no scroll cursor for select key, items from ${table} order by key, turn`,
+    );
+    let groups = new Map<string, Item[]>();
+    for (let fetched = 0; fetched < this.#rows; fetched += ROWS_PER_FETCH) {
+      const { rows } = await tx.execute<{ key: string; items: Item[] }>(
+        sql`fetch ${sql.raw(String(ROWS_PER_FETCH))} from ${table}`,
+      );
+      let mayYield = groups.size > 0;
+      for (const { key, items } of rows) {
+        const group = groups.get(key);
+        if (!group && mayYield) {
+          yield [groups, fetched / this.#rows];
+          [groups, mayYield] = [new Map(), false];
+        }
+        if (group) group.push(...items);
+        else groups.set(key, items);
+      }
+    }
+    await tx.execute(sql`close ${table}`);
+    if (groups.size > 0) yield [groups, 1];
+  }
+
+  async #flush(): Promise<void> {
+    const rows = [];
+    for (const [key, items] of this.#waiting) {
+      for (let from = 0; from < items.length; from += ITEMS_PER_ROW) {
+        rows.push({ key, turn: this.#rows++, items: items.slice(from, from + ITEMS_PER_ROW) });
+      }
+    }
+    this.#waiting.clear();
+    this.#waitingItems = 0;
+    await insertMany(this.tx, this.table, rows);
+  }
+}

@@ -1,0 +1,111 @@
+/*
+ * What goes into the text index, and the queries that find it again.
+ *
+ * Every start of a word is a key of its own. PostgreSQL's own prefix search reads all that matches before it
+ * intersects, which for one letter is a tenth of the country; with whole keys it skips along the rarest one.
+ * The cells that a place lies in are keys too, so that a search can begin nearby and widen until it has enough.
+ * Keys hold only letters, digits and dashes, so they need no quoting.
+ */
+import type { Point } from '@perron/domain/geo';
+import { searchWords, wordForms } from '@perron/domain/search-text';
+import { BLOCKS, Grid } from './grid';
+import type { PlaceRow } from './tables';
+import { compact, hasDigit, isNumber, runTogether, wholeName, withShortSuffix } from './words';
+
+/** Longer words are cut to this, and told apart once their places are fetched. */
+export const KEY_LENGTH = 10;
+const WHOLE_NAME_LENGTH = 40;
+
+/** A key's first letter says what it is from. */
+const [NAME, TOWN, DOOR, WHOLE_NAME, CELL] = 'ntdwc';
+export const WORD_FIELDS = [NAME, TOWN];
+
+const GRIDS = [BLOCKS, new Grid(32), new Grid(8), new Grid(2)];
+
+const cellKey = (grid: Grid, cell: number) => `${CELL}${GRIDS.indexOf(grid)}${cell.toString(36)}`;
+const wholeNameKey = (words: string[]) => WHOLE_NAME + cut(wholeName(words), WHOLE_NAME_LENGTH);
+
+/** Never through the middle of a surrogate pair. */
+const cut = (word: string, length: number) =>
+  word.slice(0, (word.codePointAt(length - 1) ?? 0) > 0xffff ? length + 1 : length);
+
+export function placeKeys({ name, town, doors, lat, lon }: PlaceRow): string {
+  const keys = new Set([wholeNameKey(searchWords(name))]);
+  function addStarts(field: string, word: string) {
+    for (let length = Math.min(word.length, KEY_LENGTH); length > 0; length--) {
+      keys.add(field + cut(word, length));
+    }
+  }
+  for (const form of wordForms(name).flat()) addStarts(NAME, form);
+  for (const form of wordForms(town).flat()) addStarts(TOWN, form);
+  for (const text of new Set(doors.flatMap(([number, postcode]) => [number, postcode]))) {
+    const whole = compact(text);
+    addStarts(DOOR, whole);
+    if (whole !== text) for (const part of searchWords(text).filter(isNumber)) addStarts(DOOR, part);
+  }
+  for (const grid of GRIDS) keys.add(cellKey(grid, grid.cellAt(lat, lon)));
+  for (const cell of new Set(doors.map((door) => BLOCKS.cellAt(door[2], door[3]))))
+    keys.add(cellKey(BLOCKS, cell));
+  return [...keys].join(' ');
+}
+
+const any = (queries: string[]) => `(${[...new Set(queries)].join('|')})`;
+const all = (queries: string[]) => queries.join('&');
+
+/** Ever wider surroundings. The last, null, is everywhere. */
+export const surroundings = (centre?: Point) => [
+  ...GRIDS.flatMap((grid) =>
+    centre ? any(grid.around(grid.cellAt(centre.lat, centre.lon)).map((cell) => cellKey(grid, cell))) : [],
+  ),
+  null,
+];
+
+export const withinQuery = (reachM: number, point: Point) =>
+  any(
+    [BLOCKS.cellAt(point.lat, point.lon), ...BLOCKS.within(reachM, point)].map((cell) =>
+      cellKey(BLOCKS, cell),
+    ),
+  );
+
+/** Any run of the words as a place's whole name. */
+const wholeNameQuery = (words: string[]) =>
+  any(
+    words.flatMap((_, from) =>
+      words.slice(from).map((_, more) => wholeNameKey(words.slice(from, from + more + 1))),
+    ),
+  );
+
+/** By the typed word that they correct. */
+export type Corrections = ReadonlyMap<string, string[]>;
+
+/**
+ * Queries for the places that have all these words. They are asked apart, lest every street of Berlin crowd
+ * out the Bergstraße when "ber" is typed, or every Rue Paul Something the Rue Paul.
+ */
+export function wordQueries(words: string[], corrections?: Corrections): string[] {
+  const joinedFrom = (at: number) =>
+    words[at]?.length < KEY_LENGTH && words[at + 1] ? [runTogether(words.slice(at, at + 2))] : [];
+  const keysIn = (fields: string[]) =>
+    words.map((word, at) =>
+      [word, ...(corrections?.get(word) ?? []), ...joinedFrom(at - 1), ...joinedFrom(at)].flatMap((form) => [
+        ...fields.map((field) => field + cut(form, KEY_LENGTH)),
+        ...(hasDigit(form) ? [DOOR + cut(withShortSuffix(form), KEY_LENGTH)] : []),
+      ]),
+    );
+  const someIn = (field: string) =>
+    any(
+      keysIn([field])
+        .flat()
+        .filter((key) => key.startsWith(field)),
+    );
+  const anywhere = all(keysIn(WORD_FIELDS).map(any));
+  return [
+    all(keysIn([NAME]).map(any)),
+    all([anywhere, wholeNameQuery(words)]),
+    ...(words.length > 1 ? [all([anywhere, someIn(NAME), someIn(TOWN)])] : []),
+  ];
+}
+
+/** Queries for the places whose whole name is among these words, along with one of their numbers or their town. */
+export const nameQueries = (words: string[]) =>
+  words.map((word) => all([wholeNameQuery(words), (hasDigit(word) ? DOOR : TOWN) + cut(word, KEY_LENGTH)]));

@@ -1,0 +1,32 @@
+import { distanceM, type Point } from '@perron/domain/geo';
+import type { Place } from '@perron/domain/place';
+import { getTableColumns, sql } from 'drizzle-orm';
+import type { Database } from '../db/database';
+import { withinQuery } from './keys';
+import { describePlace } from './labels';
+import { places } from './tables';
+
+const REACH_M = 200;
+/** An address says more than the shop at its door, and both say more than a street. */
+const HANDICAP_M = { house: 0, poi: 25, street: 50 };
+
+/** The address, named place or street that best tells where this point is. */
+export async function placeAt(db: Database, point: Point): Promise<Place | undefined> {
+  const { keys, ...columns } = getTableColumns(places);
+  const rows = await db
+    .select(columns)
+    .from(places)
+    .where(sql`${keys} @@ ${withinQuery(REACH_M, point)}::tsquery`);
+
+  let best: Place | undefined;
+  let leastM = REACH_M;
+  for (const row of rows) {
+    for (const door of row.doors) {
+      const [number, , lat, lon] = door;
+      const awayM =
+        distanceM(point, { lat, lon }) + HANDICAP_M[row.type === 'poi' ? 'poi' : number ? 'house' : 'street'];
+      if (awayM < leastM) [best, leastM] = [describePlace(row, door), awayM];
+    }
+  }
+  return best;
+}
