@@ -82,7 +82,41 @@ CREATE TABLE "allowances" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "place_credits" (
+	"name" text PRIMARY KEY NOT NULL,
+	"url" text,
+	"licence" text,
+	"revision" uuid DEFAULT gen_random_uuid() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "place_words" (
+	"key" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "places" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "places_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"family" text NOT NULL,
+	"type" text NOT NULL,
+	"name" text NOT NULL,
+	"town" text NOT NULL,
+	"detail" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"size" integer NOT NULL,
+	"keys" "tsvector" NOT NULL,
+	"doors" json NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "street_tiles" (
+	"cell" integer PRIMARY KEY NOT NULL,
+	"names" json NOT NULL,
+	"nodes" "bytea" NOT NULL,
+	"segments" "bytea" NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "known_installs" ADD CONSTRAINT "known_installs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "timetable_chunks" ADD CONSTRAINT "timetable_chunks_hash_timetable_files_hash_fk" FOREIGN KEY ("hash") REFERENCES "public"."timetable_files"("hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "places_family_index" ON "places" USING btree ("family");--> statement-breakpoint
+CREATE INDEX "places_keys_index" ON "places" USING gin ("keys");
