@@ -1,0 +1,60 @@
+import type { SearchOptions } from '@perron/domain/journey-query';
+import { LRUCache } from 'lru-cache';
+import { derived, remembered } from '../live/derived';
+import { changeSeconds, neighboursOf, stationChangeSeconds } from '../timetable/changes';
+import type { Timetable } from '../timetable/timetable';
+import { NEVER, type Network } from './network';
+
+/** In `seconds`: it depends on the platforms, routes or trips, so ask `secondsBetween`. */
+export const PARTICULAR = -1;
+
+const TABLES_KEPT = 32;
+
+/** The links from each station to itself and to its neighbours, from `first[station]` up to the next station's. */
+export interface ChangeTable {
+  first: Int32Array;
+  to: Int32Array;
+  /** NEVER where the change is forbidden. */
+  seconds: Int32Array;
+  distanceM: Int32Array;
+}
+
+function buildTable(plan: Timetable, mirrored: boolean, options: SearchOptions): ChangeTable {
+  const { particular } = plan.transfers;
+  const first = new Int32Array(plan.stations.length + 1);
+  const [to, seconds, distancesM]: number[][] = [[], [], []];
+  for (let from = 0; from < plan.stations.length; from++) {
+    for (const { station, distanceM } of [{ station: from, distanceM: 0 }, ...neighboursOf(plan, from)]) {
+      const needed =
+        particular[from] && particular[station]
+          ? PARTICULAR
+          : stationChangeSeconds(plan, mirrored ? station : from, mirrored ? from : station, options);
+      to.push(station);
+      seconds.push(Math.min(needed, NEVER));
+      distancesM.push(distanceM);
+    }
+    first[from + 1] = to.length;
+  }
+  return {
+    first,
+    to: Int32Array.from(to),
+    seconds: Int32Array.from(seconds),
+    distanceM: Int32Array.from(distancesM),
+  };
+}
+
+const tablesOf = derived((_plan: Timetable) => new LRUCache<string, ChangeTable>({ max: TABLES_KEPT }));
+
+export function changeTable({ plan, mirrored }: Network, options: SearchOptions): ChangeTable {
+  const key = `${mirrored} ${options.minTransferMin} ${options.walkSpeed} ${options.stepFree}`;
+  return remembered(tablesOf(plan), key, () => buildTable(plan, mirrored, options));
+}
+
+/** What a change needs between alighting at one event and boarding at another. */
+export function secondsBetween(network: Network, alighting: number, boarding: number, options: SearchOptions) {
+  const { plan, mirrored, runs, events } = network;
+  const from = mirrored ? boarding : alighting;
+  const to = mirrored ? alighting : boarding;
+  const { stop, run } = events;
+  return changeSeconds(plan, stop[from], runs.trip[run[from]], stop[to], runs.trip[run[to]], options);
+}

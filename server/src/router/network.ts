@@ -1,0 +1,93 @@
+import type { Grouping } from '../gtfs/columns';
+import type { Timetable } from '../timetable/timetable';
+
+/** Bits of `events.flags`. Each forbids or marks something, so that one mask tests all that a search cares for. */
+export const NO_BOARDING = 1;
+export const NO_ALIGHTING = 2;
+export const STOP_HAS_STEPS = 4;
+export const TRAIN_HAS_STEPS = 8;
+export const NO_BIKES = 16;
+export const ENDS = 32;
+export const GOES_ON = 64;
+export const COMES_THROUGH = 128;
+
+export const PASSES = NO_BOARDING | NO_ALIGHTING;
+
+/** Later than any time in a network, and small enough to add to one. */
+export const NEVER = 2 ** 28;
+
+/** An event is a run at a place. A run's events lie side by side, in the order in which a search meets them. */
+export interface Events {
+  /** A station, or a point past the last station where trains only start, end or join. */
+  place: Int32Array;
+  stop: Int32Array;
+  arrival: Int32Array;
+  departure: Int32Array;
+  flags: Uint8Array;
+  run: Int32Array;
+  /** Among all the calls of its run, in the order of travel. */
+  position: Uint16Array;
+}
+
+/** Each station's departures by time, from `first[station]` up to `first[station + 1]`. */
+export interface Departures {
+  first: Int32Array;
+  /** A station's list opens with -NEVER, which ends every walk down it. */
+  time: Int32Array;
+  event: Int32Array;
+}
+
+/** The network without its clock. A line is a sequence of places that some run follows. */
+export interface Lines {
+  /** By line: its places. An index into `places.rows` is a visit. */
+  places: Grouping;
+  lineOfVisit: Int32Array;
+  /** By place. */
+  visits: Grouping;
+  /** By line: the lines whose trains go on as this one. */
+  former: Grouping;
+  /** By place: pairs of a place that a train comes straight from, and the fewest seconds that takes. */
+  hops: Grouping;
+}
+
+/** A stretch of time, in seconds since 1970. */
+export interface Period {
+  fromSec: number;
+  untilSec: number;
+}
+
+/**
+ * In a mirrored frame time runs backwards and every train runs from its end to its start, so that boarding
+ * and alighting trade places. The search only ever looks forwards, and this is how it serves both directions.
+ */
+export interface Frame extends Period {
+  mirrored: boolean;
+}
+
+/** Every run of some days, laid out for the search. Its times are seconds from the start of its frame. */
+export interface Network extends Frame {
+  plan: Timetable;
+  placeCount: number;
+  runs: { trip: Int32Array; day: Int32Array; firstEvent: Int32Array };
+  events: Events;
+  /** From a last event that GOES_ON to the first events that COME_THROUGH from it, and the other way round. */
+  seats: Map<number, number[]>;
+  departures: Departures;
+  lines: Lines;
+}
+
+export const toFrameTime = ({ mirrored, fromSec, untilSec }: Frame, sec: number) =>
+  mirrored ? untilSec - sec : sec - fromSec;
+
+export const fromFrameTime = ({ mirrored, fromSec, untilSec }: Frame, time: number) =>
+  mirrored ? untilSec - time : fromSec + time;
+
+/** The first index from `low` up to `high` at which the rising `times` reach `time`. */
+export function firstFrom(times: Int32Array, low: number, high: number, time: number): number {
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (times[middle] < time) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}

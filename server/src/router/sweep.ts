@@ -1,0 +1,212 @@
+import type { SearchOptions } from '@perron/domain/journey-query';
+import { changeTable, PARTICULAR, secondsBetween, type ChangeTable } from './change-table';
+import { lowerBounds, MOST_TRAINS, type End, type LowerBounds } from './lower-bounds';
+import {
+  ENDS,
+  firstFrom,
+  GOES_ON,
+  NEVER,
+  NO_ALIGHTING,
+  NO_BIKES,
+  NO_BOARDING,
+  PASSES,
+  STOP_HAS_STEPS,
+  TRAIN_HAS_STEPS,
+  type Network,
+} from './network';
+
+/** The traveller's options, with `via` as a station's index. */
+export type Wishes = Omit<SearchOptions, 'via'> & { viaStation?: number };
+
+/** A search runs from start to end without a pause, so all of them can share these. */
+const buffers = { reached: new Uint8Array(), alightings: new Int32Array(), unboarded: new Int32Array() };
+
+/**
+ * The search. Each call of `explore` sets out on some departures, earlier than those of the call before, and
+ * follows them a round at a time: one train, then two, and so on. What a later departure has reached with as
+ * few trains cannot be worth reaching again, so each call touches only what is new.
+ *
+ * A state is an event, plus the number of events while the via station is still ahead.
+ */
+export class Sweep {
+  readonly changes: ChangeTable;
+  readonly bounds: LowerBounds;
+  readonly via: number;
+  readonly barsBoarding: number;
+  readonly barsAlighting: number;
+
+  /** By number of trains: a journey is of use only if it arrives before this. It only ever falls. */
+  readonly limits: number[];
+  /** By state: the fewest trains with which the traveller has arrived there. */
+  readonly reached: Uint8Array;
+  /** Where the last `explore` could get off its nth train: from `roundEnds[n - 1]` up to `roundEnds[n]`. */
+  readonly alightings: Int32Array;
+  readonly roundEnds = [0];
+
+  /** By station and number of trains: its departures from this index on have been dealt with. */
+  readonly #unboarded: Int32Array;
+  #alightingCount = 0;
+  #soonest = NEVER;
+
+  constructor(
+    readonly network: Network,
+    readonly goals: End[],
+    readonly wishes: Wishes,
+    arriveBy: number,
+  ) {
+    const { viaStation, stepFree, bike, maxTransfers = MOST_TRAINS - 1 } = wishes;
+    this.changes = changeTable(network, wishes);
+    this.bounds = lowerBounds(network, this.changes, goals, viaStation);
+    this.via = viaStation ?? -1;
+    const barred = (stepFree ? STOP_HAS_STEPS | TRAIN_HAS_STEPS : 0) | (bike ? NO_BIKES : 0);
+    this.barsBoarding = NO_BOARDING | barred;
+    this.barsAlighting = NO_ALIGHTING | barred;
+    this.limits = [];
+    for (let trains = 0; trains <= 2 * MOST_TRAINS + 1; trains++) {
+      this.limits.push(trains <= maxTransfers + 1 ? (arriveBy + 1) | 0 : -NEVER);
+    }
+
+    const layers = viaStation === undefined ? 1 : 2;
+    const states = layers * network.events.place.length;
+    const slots = layers * network.placeCount * MOST_TRAINS;
+    if (buffers.reached.length < states) {
+      buffers.reached = new Uint8Array(states);
+      buffers.alightings = new Int32Array(states);
+    }
+    if (buffers.unboarded.length < slots) buffers.unboarded = new Int32Array(slots);
+    this.reached = buffers.reached.fill(MOST_TRAINS + 1, 0, states);
+    this.alightings = buffers.alightings;
+    this.#unboarded = buffers.unboarded.fill(0, 0, slots);
+  }
+
+  /** Journeys of this many trains or more must now arrive before `time`. */
+  tighten(trains: number, time: number): void {
+    const { limits } = this;
+    for (let more = trains; limits[more] > time; more++) limits[more] = time | 0;
+  }
+
+  /**
+   * Boards at these events, and gives the arrival for each number of trains that beats its limit, fewest trains
+   * first. No later train is boarded before `notBefore`.
+   */
+  explore(boardings: number[], notBefore = 0) {
+    const { limits, roundEnds } = this;
+    const arrivals: { trains: number; time: number }[] = [];
+    this.#alightingCount = 0;
+    for (let trains = 1; limits[trains] > -NEVER; trains++) {
+      this.#soonest = NEVER;
+      if (trains > 1) this.#change(trains, notBefore);
+      else for (const event of boardings) this.#ride(event, this.via >= 0, 1);
+      roundEnds[trains] = this.#alightingCount;
+      if (this.#soonest < limits[trains]) {
+        arrivals.push({ trains, time: this.#soonest });
+        this.tighten(trains, this.#soonest);
+      }
+      if (roundEnds[trains] === roundEnds[trains - 1]) break;
+    }
+    return arrivals;
+  }
+
+  callsAtVia(event: number): boolean {
+    const { place, flags } = this.network.events;
+    return place[event] === this.via && (flags[event] & PASSES) !== PASSES;
+  }
+
+  goalAt(station: number): End | undefined {
+    for (const goal of this.goals) if (goal.station === station) return goal;
+    return undefined;
+  }
+
+  #ride(event: number, beforeVia: boolean, trains: number): void {
+    const { limits, reached, alightings, barsAlighting, network } = this;
+    const { place, arrival, flags } = network.events;
+    const { seconds: secondsLeft, trains: trainsLeft } = this.bounds;
+    if (beforeVia && this.callsAtVia(event)) beforeVia = false;
+
+    do {
+      event++;
+      let state = event;
+      let node = place[event];
+      if (beforeVia && (beforeVia = !this.callsAtVia(event))) {
+        state += place.length;
+        node += network.placeCount;
+      }
+      if (reached[state] <= trains) return;
+      reached[state] = trains;
+
+      const soonest = arrival[event] + secondsLeft[node];
+      const more = trainsLeft[node];
+      if (soonest >= limits[trains + more]) {
+        // Staying aboard saves one of the trains that are still needed from here.
+        if (more === 0 || soonest >= limits[trains + more - 1]) return;
+      } else if ((flags[event] & barsAlighting) === 0) {
+        alightings[this.#alightingCount++] = state;
+        if (more === 0 && !beforeVia) {
+          const walkSeconds = this.goalAt(node)?.seconds ?? NEVER;
+          this.#soonest = Math.min(this.#soonest, arrival[event] + walkSeconds);
+        }
+      }
+    } while ((flags[event] & ENDS) === 0);
+
+    if (flags[event] & GOES_ON) this.#staySeated(event, beforeVia, trains);
+  }
+
+  #staySeated(last: number, beforeVia: boolean, trains: number): void {
+    const { events, seats } = this.network;
+    const barsTrain = this.barsBoarding & (TRAIN_HAS_STEPS | NO_BIKES);
+    for (const first of seats.get(last) ?? []) {
+      if ((events.flags[first] & barsTrain) === 0) this.#ride(first, beforeVia, trains);
+    }
+  }
+
+  /** Boards every departure that the last round's alightings newly bring within reach. */
+  #change(trains: number, notBefore: number): void {
+    const { limits, reached, alightings, barsBoarding, network, changes } = this;
+    const { place, arrival, flags } = network.events;
+    const { first, time, event: departing } = network.departures;
+    const { seconds: secondsLeft, trains: trainsLeft } = this.bounds;
+    const unboarded = this.#unboarded;
+
+    for (let index = this.roundEnds[trains - 2], end = this.roundEnds[trains - 1]; index < end; index++) {
+      const beforeVia = alightings[index] >= place.length;
+      const stateShift = beforeVia ? place.length : 0;
+      const alighting = alightings[index] - stateShift;
+      const here = place[alighting];
+
+      for (let link = changes.first[here]; link < changes.first[here + 1]; link++) {
+        const station = changes.to[link];
+        const node = beforeVia ? station + network.placeCount : station;
+        const needed = changes.seconds[link];
+        const ready = Math.max(notBefore, arrival[alighting] + needed);
+        const slots = node * MOST_TRAINS;
+        let open = unboarded[slots + trains - 1] || first[station + 1];
+        if (time[open - 1] < ready) continue;
+
+        const tooLate = limits[trains - 1 + (trainsLeft[node] || 1)] - secondsLeft[node];
+        if (ready >= tooLate) continue;
+        if (time[open - 1] >= tooLate) open = firstFrom(time, first[station], open, tooLate);
+
+        for (let next = open - 1; time[next] >= ready; next--) {
+          const boarding = departing[next];
+          if (reached[boarding + 1 + stateShift] > trains && (flags[boarding] & barsBoarding) === 0) {
+            // A departure that this train's travellers cannot take stays open to those of another.
+            if (needed === PARTICULAR && !this.allowsChange(alighting, boarding, link)) continue;
+            this.#ride(boarding, beforeVia, trains);
+          }
+          if (next === open - 1) open = next;
+        }
+        for (let slot = slots + trains - 1; slot < slots + MOST_TRAINS; slot++) {
+          if (unboarded[slot] !== 0 && unboarded[slot] <= open) break;
+          unboarded[slot] = open;
+        }
+      }
+    }
+  }
+
+  allowsChange(alighting: number, boarding: number, link: number): boolean {
+    const { arrival, departure } = this.network.events;
+    const usual = this.changes.seconds[link];
+    const needed = usual === PARTICULAR ? secondsBetween(this.network, alighting, boarding, this.wishes) : usual;
+    return departure[boarding] - arrival[alighting] >= needed;
+  }
+}
