@@ -1,15 +1,17 @@
 import { PageRequest, queryFault, type JourneyQuery } from '@perron/domain/journey-query';
 import { LIMITS } from '@perron/domain/limits';
 import type { Place } from '@perron/domain/place';
-import { JourneyPage } from '@perron/domain/planning';
+import { JourneyPage, PlanB, PlannedJourney } from '@perron/domain/planning';
 import type { Context, Feature } from '../feature';
 import { callerLanguages } from '../http/caller';
 import { endpoint } from '../http/endpoint';
 import { Refusal } from '../http/refusal';
+import { refreshJourney } from '../journeys/refresh';
 import type { Timetable } from '../timetable/timetable';
 import type { Walking } from '../walking/walking';
 import { knownStation } from './ends';
 import { planPage } from './page';
+import { planB } from './plan-b';
 
 const FAULTS = {
   same_place: 'From and to must differ',
@@ -40,6 +42,19 @@ export const planningFeature = ({ snapshots, clock }: Context, walking: Walking)
         const [snapshot, nowMs] = [snapshots.current(), clock.now()];
         checkQuery(snapshot.plan, body, nowMs);
         return planPage(snapshot, body, { walking, nowMs, languages: callerLanguages(request) });
+      },
+    ),
+    endpoint(
+      {
+        method: 'post',
+        path: '/v1/journeys/plan-b',
+        summary: 'What to take if a journey has failed, or may fail',
+        body: PlannedJourney,
+        response: PlanB,
+      },
+      ({ body: { query, journey } }) => {
+        const [snapshot, nowMs] = [snapshots.current(), clock.now()];
+        return planB(snapshot, { query, journey: refreshJourney(snapshot, journey, nowMs) }, { walking, nowMs });
       },
     ),
   ],

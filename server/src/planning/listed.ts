@@ -1,9 +1,8 @@
 import type { Journey } from '@perron/domain/journey';
 import { works } from '@perron/domain/journey-state';
 import { z } from 'zod';
-import { assembleJourney } from '../journeys/describe';
 import type { Option } from '../router/find-options';
-import { alightingOf, boardingOf, partsOf, walkAt } from './parts';
+import { alightingOf, boardingOf, journeyOf, walkAt, withWalks } from './parts';
 import type { Search } from './search';
 
 /** Of the asked time. A query's options form one list: all those before it, then all those after it. */
@@ -59,9 +58,7 @@ export class Listed {
 
   get journey(): Journey {
     const { search, option, isAlternative } = this;
-    const { snapshot, options, nowMs } = search;
-    this.#journey ??= assembleJourney(snapshot, partsOf(search, option.spans), options, nowMs, isAlternative);
-    return this.#journey;
+    return (this.#journey ??= journeyOf(search, withWalks(search, option.spans), isAlternative));
   }
 
   get works(): boolean {

@@ -11,6 +11,10 @@ const OPTION_NAMES = SearchOptions.keyof().options;
 
 export const isPastTimetable = (plan: Timetable, sec: number) => sec >= dayOrigin(plan, plan.lastDay + 1);
 
+/** The last day's trains may still be running in the night after it. */
+export const isPastLastTrain = (plan: Timetable, sec: number) =>
+  isPastTimetable(plan, sec) && sec > dayOrigin(plan, plan.lastDay) + plan.latestTime;
+
 export const timetableEnds = (plan: Timetable): PlanNotice => ({ code: 'timetable_ends', date: dateOf(plan.lastDay) });
 
 /** The options that each stand in the way alone or, failing those, the fewest that do so together. */

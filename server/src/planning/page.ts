@@ -1,15 +1,13 @@
 import type { Journey } from '@perron/domain/journey';
 import type { PageRequest } from '@perron/domain/journey-query';
 import type { JourneyPage } from '@perron/domain/planning';
-import { disruptionsOf } from '../disruptions/of-journeys';
-import { assembleJourney } from '../journeys/describe';
+import { disruptionsOf } from '../disruptions/affected';
 import type { Snapshot } from '../live/snapshot';
-import { dayOrigin } from '../timetable/calendar';
 import { readCursor, writeCursor, type Bookmark } from './cursor';
 import { askedSide, compareRanks, otherSide, type Listed } from './listed';
 import { listPast } from './listing';
-import { isPastTimetable, noService, timetableEnds } from './notices';
-import { walkLeg } from './parts';
+import { isPastLastTrain, isPastTimetable, noService, timetableEnds } from './notices';
+import { journeyOf, onFoot } from './parts';
 import { searchOf, type Search, type Surroundings } from './search';
 
 /** Of the timetable's options. Alternatives, and others that leave with the last, fill the page up. */
@@ -20,14 +18,14 @@ type Page = Pick<JourneyPage, 'journeys' | 'earlier' | 'later'>;
 
 /** Walking all the way, unless a train that works gets there as soon or lets the traveller leave as late. */
 function walkIfQuicker(search: Search, list: Listed[]): Journey[] {
-  const { snapshot, from, to, walk, mode, askedSec, options, nowMs } = search;
+  const { walk, mode, askedSec } = search;
   if (!walk) return [];
   const startSec = mode === 'depart' ? askedSec : askedSec - walk.seconds;
   const isBeaten = list.some(
     (listed) =>
       listed.expectedDepartureSec >= startSec && listed.expectedArrivalSec <= startSec + walk.seconds && listed.works,
   );
-  return isBeaten ? [] : [assembleJourney(snapshot, [walkLeg(from.place, to.place, walk, startSec)], options, nowMs)];
+  return isBeaten ? [] : [journeyOf(search, onFoot(search, walk, startSec))];
 }
 
 async function pageAt(search: Search, cursor: Bookmark | undefined): Promise<Page> {
@@ -66,9 +64,7 @@ export async function planPage(
   const { askedSec, horizonSeconds, from, to, nowMs } = search;
   const cursor = request.cursor === undefined ? undefined : readCursor(request.cursor, askedSec);
 
-  // The last day's trains may still be running in the night after it.
-  const hasEnded = isPastTimetable(plan, askedSec) && askedSec > dayOrigin(plan, plan.lastDay) + plan.latestTime;
-  const page: Page = hasEnded ? { journeys: [] } : await pageAt(search, cursor);
+  const page: Page = isPastLastTrain(plan, askedSec) ? { journeys: [] } : await pageAt(search, cursor);
 
   const notices = [from.notice, to.notice].filter((notice) => notice !== undefined);
   const isEmpty = page.journeys.length === 0;

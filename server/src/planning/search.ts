@@ -5,6 +5,8 @@ import { findOptions, type Option, type OptionsQuery } from '../router/find-opti
 import type { Period } from '../router/network';
 import type { Wishes } from '../router/sweep';
 import { DAY_SECONDS } from '../timetable/calendar';
+import { findStation } from '../timetable/lookup';
+import type { Timetable } from '../timetable/timetable';
 import type { Walking } from '../walking/walking';
 import { journeyEnd, knownStation, wholeWalk, type JourneyEnd, type TimedWalk } from './ends';
 
@@ -32,6 +34,10 @@ export interface Search {
   wishes: Wishes;
   horizonSeconds: number;
 }
+
+/** A saved query may name a station that the timetable has lost since. */
+export const hasKnownStations = (plan: Timetable, { from, to, options }: JourneyQuery) =>
+  [from.stationId, to.stationId, options?.via].every((id) => id === undefined || findStation(plan, id) !== undefined);
 
 export async function searchOf(
   snapshot: Snapshot,
