@@ -1,4 +1,5 @@
-import { derived, remembered } from '../live/derived';
+import { remembered } from '../live/remembered';
+import { derived } from '../timetable/per-plan';
 import type { Overlay, Snapshot } from '../live/snapshot';
 import type { End } from '../router/lower-bounds';
 import type { Period } from '../router/network';
@@ -41,7 +42,12 @@ export function isLiveDuring({ plan, overlay }: Snapshot, { fromSec, untilSec }:
  * A journey may be planned to start or end on one side of a moment, and expected to on the other. This is a
  * period around the moment that holds both times of every such journey.
  */
-export function driftAround({ plan, overlay }: Snapshot, ends: End[], end: 'from' | 'to', sec: number): Period {
+export function driftAround(
+  { plan, overlay }: Snapshot,
+  ends: End[],
+  end: 'from' | 'to',
+  sec: number,
+): Period {
   const { byStation } = driftsOf(plan)(overlay);
   const period = { fromSec: sec, untilSec: sec };
   for (const { station, seconds } of ends) {

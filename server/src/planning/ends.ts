@@ -63,13 +63,16 @@ const reversed = (walk: FoundWalk): FoundWalk => ({
 
 export function neighbourWalk({ plan, options }: Omit<Walker, 'walking'>, from: number, to: number) {
   const walk = walkBetween(plan, from, to);
-  return walk && { seconds: walkSeconds(walk, options.walkSpeed), distanceM: walk.distanceM, trace: estimated };
+  return (
+    walk && { seconds: walkSeconds(walk, options.walkSpeed), distanceM: walk.distanceM, trace: estimated }
+  );
 }
 
 function stationEnd(walker: Walker, station: number, end: 'from' | 'to'): JourneyEnd {
   const stations: JourneyEnd['stations'] = [{ station, seconds: 0, distanceM: 0, trace: estimated }];
   for (const { station: other } of neighboursOf(walker.plan, station)) {
-    const walk = end === 'from' ? neighbourWalk(walker, station, other) : neighbourWalk(walker, other, station);
+    const walk =
+      end === 'from' ? neighbourWalk(walker, station, other) : neighbourWalk(walker, other, station);
     if (walk) stations.push({ station: other, ...walk });
   }
   return { place: stationPlace(walker.plan.stations[station]), stations };

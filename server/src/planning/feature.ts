@@ -54,7 +54,11 @@ export const planningFeature = ({ snapshots, clock }: Context, walking: Walking)
       },
       ({ body: { query, journey } }) => {
         const [snapshot, nowMs] = [snapshots.current(), clock.now()];
-        return planB(snapshot, { query, journey: refreshJourney(snapshot, journey, nowMs) }, { walking, nowMs });
+        return planB(
+          snapshot,
+          { query, journey: refreshJourney(snapshot, journey, nowMs) },
+          { walking, nowMs },
+        );
       },
     ),
   ],

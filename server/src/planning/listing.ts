@@ -47,14 +47,23 @@ async function listSide(search: Search, bookmark: Bookmark, count: number): Prom
   const isDeleted = ({ spans }: Option) =>
     spans.some(({ trip, day }) => snapshot.overlay.get(runKey(trip, day))?.state === 'deleted');
   const isWanted = (listed: Listed) =>
-    listed.side === side && (!past || sign * compareRanks(listed.rank, past) > 0) && !isDeleted(listed.option);
+    listed.side === side &&
+    (!past || sign * compareRanks(listed.rank, past) > 0) &&
+    !isDeleted(listed.option);
 
   const { departure, arrival } = periodsPast(search, bookmark);
   const take = heading === 'later' ? 'first' : 'last';
   // The next page starts from this one's last departure, so a slow option that leaves before it must be here.
   const overrunSeconds = Math.max(SLOWER_SECONDS, snapshot.plan.longestRunSeconds);
   const counts = (option: Option) => isWanted(new Listed(search, option, false));
-  const planned = await optionsOf(search, 'planned', { departure, arrival, take, count, counts, overrunSeconds });
+  const planned = await optionsOf(search, 'planned', {
+    departure,
+    arrival,
+    take,
+    count,
+    counts,
+    overrunSeconds,
+  });
   const timetable = planned.map((option) => new Listed(search, option, false));
   const list = timetable.filter(isWanted);
 

@@ -15,7 +15,10 @@ export const isPastTimetable = (plan: Timetable, sec: number) => sec >= dayOrigi
 export const isPastLastTrain = (plan: Timetable, sec: number) =>
   isPastTimetable(plan, sec) && sec > dayOrigin(plan, plan.lastDay) + plan.latestTime;
 
-export const timetableEnds = (plan: Timetable): PlanNotice => ({ code: 'timetable_ends', date: dateOf(plan.lastDay) });
+export const timetableEnds = (plan: Timetable): PlanNotice => ({
+  code: 'timetable_ends',
+  date: dateOf(plan.lastDay),
+});
 
 /** The options that each stand in the way alone or, failing those, the fewest that do so together. */
 async function blockers(chosen: OptionName[], isServedWithout: (names: OptionName[]) => Promise<boolean>) {

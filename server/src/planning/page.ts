@@ -23,13 +23,18 @@ function walkIfQuicker(search: Search, list: Listed[]): Journey[] {
   const startSec = mode === 'depart' ? askedSec : askedSec - walk.seconds;
   const isBeaten = list.some(
     (listed) =>
-      listed.expectedDepartureSec >= startSec && listed.expectedArrivalSec <= startSec + walk.seconds && listed.works,
+      listed.expectedDepartureSec >= startSec &&
+      listed.expectedArrivalSec <= startSec + walk.seconds &&
+      listed.works,
   );
   return isBeaten ? [] : [journeyOf(search, onFoot(search, walk, startSec))];
 }
 
 async function pageAt(search: Search, cursor: Bookmark | undefined): Promise<Page> {
-  const bookmark = cursor ?? { heading: search.mode === 'depart' ? 'later' : 'earlier', side: askedSide(search) };
+  const bookmark = cursor ?? {
+    heading: search.mode === 'depart' ? 'later' : 'earlier',
+    side: askedSide(search),
+  };
   let list = await listPast(search, bookmark, USUAL_OPTIONS);
   if (list.length >= USUAL_OPTIONS && !list.some(({ works }) => works)) {
     list = await listPast(search, bookmark, Infinity);
@@ -68,9 +73,11 @@ export async function planPage(
 
   const notices = [from.notice, to.notice].filter((notice) => notice !== undefined);
   const isEmpty = page.journeys.length === 0;
-  const pagedToSec = isEmpty && cursor?.heading === 'later' && (cursor.past?.[0] ?? askedSec) + horizonSeconds;
+  const pagedToSec =
+    isEmpty && cursor?.heading === 'later' && (cursor.past?.[0] ?? askedSec) + horizonSeconds;
   if (isPastTimetable(plan, pagedToSec || askedSec)) notices.push(timetableEnds(plan));
-  else if (isEmpty) notices.push(cursor ? { code: 'no_service' } : await noService(snapshot, request, surroundings));
+  else if (isEmpty)
+    notices.push(cursor ? { code: 'no_service' } : await noService(snapshot, request, surroundings));
 
   const disruptions = disruptionsOf(snapshot, page.journeys, surroundings.languages, nowMs);
   return { ...page, notices, disruptions, live };

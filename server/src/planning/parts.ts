@@ -12,7 +12,9 @@ import type { Search } from './search';
 /** Where and when a run arrives at, or leaves, one of its calls. */
 function callOf({ plan, overlay }: Snapshot, run: Run, position: number, time: 'arrival' | 'departure') {
   const live = overlay.get(runKey(run.trip, run.day));
-  const [planned, call] = live ? [live.planned, position] : [plan.calls, plan.trips.firstCall[run.trip] + position];
+  const [planned, call] = live
+    ? [live.planned, position]
+    : [plan.calls, plan.trips.firstCall[run.trip] + position];
   const originSec = dayOrigin(plan, run.day);
   return {
     station: plan.stops.station[planned.stop[call]],
@@ -21,11 +23,13 @@ function callOf({ plan, overlay }: Snapshot, run: Run, position: number, time: '
   };
 }
 
-export const boardingOf = (snapshot: Snapshot, span: Run & { from: number }) => callOf(snapshot, span, span.from, 'departure');
+export const boardingOf = (snapshot: Snapshot, span: Run & { from: number }) =>
+  callOf(snapshot, span, span.from, 'departure');
 
 export const alightingOf = (snapshot: Snapshot, span: RideSpan) => callOf(snapshot, span, span.to, 'arrival');
 
-export const walkAt = (end: JourneyEnd, station: number) => end.stations.find((near) => near.station === station);
+export const walkAt = (end: JourneyEnd, station: number) =>
+  end.stations.find((near) => near.station === station);
 
 const walkLeg = (fromPlace: Place, toPlace: Place, walk: TimedWalk, startSec: number): Walk => ({
   kind: 'walk',
@@ -67,8 +71,11 @@ export function withWalks(search: Search, spans: RideSpan[]): JourneyPart[] {
   return [walkLeg(from.place, toPlace, walk, plannedSec - walk.seconds), ...parts];
 }
 
-export const journeyOf = ({ snapshot, options, nowMs }: Search, parts: JourneyPart[], isAlternative = false) =>
-  assembleJourney(snapshot, parts, options, nowMs, isAlternative);
+export const journeyOf = (
+  { snapshot, options, nowMs }: Search,
+  parts: JourneyPart[],
+  isAlternative = false,
+) => assembleJourney(snapshot, parts, options, nowMs, isAlternative);
 
 export const onFoot = ({ from, to }: Search, walk: TimedWalk, startSec: number) => [
   walkLeg(from.place, to.place, walk, startSec),

@@ -1,4 +1,12 @@
-import { arrivalMs, departureMs, isBroken, journeyArrivalMs, journeyDepartureMs, ridesOf, stationIdsOf } from '@perron/domain/journey-state';
+import {
+  arrivalMs,
+  departureMs,
+  isBroken,
+  journeyArrivalMs,
+  journeyDepartureMs,
+  ridesOf,
+  stationIdsOf,
+} from '@perron/domain/journey-state';
 import type { PlanB, PlannedJourney } from '@perron/domain/planning';
 import { HOUR_MS, localDay, localMoment, MINUTE_MS, shiftDay, toInstant, toMs } from '@perron/domain/time';
 import type { Snapshot } from '../live/snapshot';
@@ -23,7 +31,13 @@ async function fallbacks(snapshot: Snapshot, { query, journey }: PlannedJourney,
     const readyMs = Math.max(departureMs(after) + 1000, arrivalMs(before) + neededMin * MINUTE_MS);
     const isPastVia = stationIdsOf({ legs: rides.slice(0, changeIndex + 1) }).has(query.options?.via ?? '');
     const options = isPastVia ? { ...query.options, via: undefined } : query.options;
-    const onwards = { ...query, from: after.fromPlace, dateTime: toInstant(readyMs), mode: 'depart', options } as const;
+    const onwards = {
+      ...query,
+      from: after.fromPlace,
+      dateTime: toInstant(readyMs),
+      mode: 'depart',
+      options,
+    } as const;
     if (!hasKnownStations(snapshot.plan, onwards)) continue;
     const search = await searchOf(snapshot, onwards, surroundings);
     const way = await quickestWay(search);
@@ -32,7 +46,11 @@ async function fallbacks(snapshot: Snapshot, { query, journey }: PlannedJourney,
   return found.filter((fallback) => journeyDepartureMs(fallback.journey) >= surroundings.nowMs);
 }
 
-async function isLastOfDay(snapshot: Snapshot, { query, journey }: PlannedJourney, surroundings: Surroundings) {
+async function isLastOfDay(
+  snapshot: Snapshot,
+  { query, journey }: PlannedJourney,
+  surroundings: Surroundings,
+) {
   const { timeZone } = snapshot.plan;
   const leavesMs = Math.max(toMs(journey.plannedDeparture), journeyDepartureMs(journey));
   const nextDay = shiftDay(localDay(leavesMs - DAY_ENDS_HOUR * HOUR_MS, timeZone), 1);
@@ -42,14 +60,25 @@ async function isLastOfDay(snapshot: Snapshot, { query, journey }: PlannedJourne
   const fromSec = Math.floor(leavesMs / 1000) + 1;
   const untilMs = Math.max(dayEndsMs, journeyArrivalMs(journey) + NIGHT_GAP_MS);
   const period = { fromSec, untilSec: Math.min(Math.floor(untilMs / 1000), fromSec + search.horizonSeconds) };
-  const later = await optionsOf(search, 'expected', { departure: period, arrival: period, take: 'first', count: 1 });
+  const later = await optionsOf(search, 'expected', {
+    departure: period,
+    arrival: period,
+    take: 'first',
+    count: 1,
+  });
   return later.length === 0;
 }
 
 /** What to take if an up-to-date journey has failed, or may fail. */
-export async function planB(snapshot: Snapshot, planned: PlannedJourney, surroundings: Surroundings): Promise<PlanB> {
+export async function planB(
+  snapshot: Snapshot,
+  planned: PlannedJourney,
+  surroundings: Surroundings,
+): Promise<PlanB> {
   const { query, journey } = planned;
-  const isKnown = hasKnownStations(snapshot.plan, query) && !isPastLastTrain(snapshot.plan, journeyDepartureMs(journey) / 1000);
+  const isKnown =
+    hasKnownStations(snapshot.plan, query) &&
+    !isPastLastTrain(snapshot.plan, journeyDepartureMs(journey) / 1000);
   if (!isKnown || ridesOf(journey).length === 0) return { fallbacks: [], lastOfDay: false };
   return {
     replacement: (await wayOut(snapshot, planned, surroundings))?.replacement,

@@ -37,7 +37,9 @@ export interface Search {
 
 /** A saved query may name a station that the timetable has lost since. */
 export const hasKnownStations = (plan: Timetable, { from, to, options }: JourneyQuery) =>
-  [from.stationId, to.stationId, options?.via].every((id) => id === undefined || findStation(plan, id) !== undefined);
+  [from.stationId, to.stationId, options?.via].every(
+    (id) => id === undefined || findStation(plan, id) !== undefined,
+  );
 
 export async function searchOf(
   snapshot: Snapshot,
@@ -53,7 +55,8 @@ export async function searchOf(
     journeyEnd(walker, query.to, 'to'),
     wholeWalk(walker, query.from, query.to),
   ]);
-  const isDetour = via !== undefined && ![from, to].some(({ place }) => place.stationId === plan.stations[via].id);
+  const isDetour =
+    via !== undefined && ![from, to].some(({ place }) => place.stationId === plan.stations[via].id);
   const { minTransferMin, maxTransfers, walkSpeed, stepFree, bike } = options;
   return {
     snapshot,
@@ -64,7 +67,14 @@ export async function searchOf(
     mode,
     askedSec: Math.floor(toMs(query.dateTime) / 1000),
     options,
-    wishes: { viaStation: isDetour ? via : undefined, minTransferMin, maxTransfers, walkSpeed, stepFree, bike },
+    wishes: {
+      viaStation: isDetour ? via : undefined,
+      minTransferMin,
+      maxTransfers,
+      walkSpeed,
+      stepFree,
+      bike,
+    },
     horizonSeconds: DAY_SECONDS + plan.longestRunSeconds,
   };
 }
@@ -80,7 +90,10 @@ function longestSeconds({ from, to, walk, wishes, horizonSeconds }: Search): num
   return longest;
 }
 
-export type Sought = Pick<OptionsQuery, 'departure' | 'arrival' | 'take' | 'count' | 'counts' | 'overrunSeconds'>;
+export type Sought = Pick<
+  OptionsQuery,
+  'departure' | 'arrival' | 'take' | 'count' | 'counts' | 'overrunSeconds'
+>;
 
 /** The options as the timetable has them, or as the trains are expected to run. */
 export function optionsOf(search: Search, times: 'planned' | 'expected', sought: Sought): Promise<Option[]> {

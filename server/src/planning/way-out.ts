@@ -7,7 +7,14 @@ import { RunView } from '../live/run-view';
 import type { Snapshot } from '../live/snapshot';
 import { findWayOn } from '../router/find-way-on';
 import { boardingOf, journeyOf, onFoot, withWalks, withWalksOn } from './parts';
-import { hasKnownStations, nearestOption, optionsOf, searchOf, type Search, type Surroundings } from './search';
+import {
+  hasKnownStations,
+  nearestOption,
+  optionsOf,
+  searchOf,
+  type Search,
+  type Surroundings,
+} from './search';
 import { whereabouts, type Whereabouts } from './whereabouts';
 
 export interface WayOut {
@@ -21,7 +28,9 @@ export interface WayOut {
 const SOONER_SECONDS = 3600;
 
 /** The way from the asked time that arrives first, with the fewest changes. */
-export async function quickestWay(search: Search): Promise<{ parts: JourneyPart[]; arrivalSec: number } | undefined> {
+export async function quickestWay(
+  search: Search,
+): Promise<{ parts: JourneyPart[]; arrivalSec: number } | undefined> {
   const { askedSec, walk } = search;
   let best = await nearestOption(search);
   if (best) {
@@ -83,7 +92,10 @@ function callsAtVia({ snapshot, wishes }: Search, parts: JourneyPart[]): boolean
   );
 }
 
-async function fromUnderWay(search: Search, { behind, ride, places }: Whereabouts): Promise<WayOut | undefined> {
+async function fromUnderWay(
+  search: Search,
+  { behind, ride, places }: Whereabouts,
+): Promise<WayOut | undefined> {
   const { snapshot, horizonSeconds } = search;
   const nowSec = Math.ceil(search.nowMs / 1000);
   for (const aboard of places) {

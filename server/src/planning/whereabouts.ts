@@ -30,7 +30,10 @@ function placesOn(snapshot: Snapshot, ride: RidePart, staysOn: boolean, nowMs: n
   const now = nowMs / 1000 - dayOrigin(snapshot.plan, day);
   if (!staysOn && !view.isSkipped(to) && departure[to] <= now) return [{ trip, day, from: to - 1, to }];
 
-  const left = Math.max(ride.from, departure.findLastIndex((time, position) => position < view.last && time <= now));
+  const left = Math.max(
+    ride.from,
+    departure.findLastIndex((time, position) => position < view.last && time <= now),
+  );
   // A train that calls nowhere any more has put its travellers off at its last stop.
   const beforeLastStop = lastWayOff(view) - 1;
   const positions = beforeLastStop >= ride.from && beforeLastStop < left ? [left, beforeLastStop] : [left];
@@ -53,7 +56,8 @@ export function whereabouts(snapshot: Snapshot, journey: Journey, nowMs: number)
       const staysOn = next !== undefined && isRide(next) && next.staySeated === true;
       const view = new RunView(snapshot, part);
       const goes = view.state === 'running' && (staysOn || lastWayOff(view) > part.from);
-      const isMissed = !part.staySeated && found !== undefined && changes.at(changeIndex++)?.state === 'missed';
+      const isMissed =
+        !part.staySeated && found !== undefined && changes.at(changeIndex++)?.state === 'missed';
       const canBoard = part.staySeated || (!isMissed && !view.isSkipped(part.from));
       if (!goes || !canBoard || departureMs(leg) > nowMs) break;
 

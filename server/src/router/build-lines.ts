@@ -59,7 +59,10 @@ function formerLines({ events, seats }: Timed, lineOfRun: Int32Array, lineCount:
   return { first, rows: rows.map((index) => joins[index] % lineCount) };
 }
 
-async function quickestHops({ places, lineOfVisit, visits, former }: Omit<Lines, 'hops'>, seconds: Int32Array) {
+async function quickestHops(
+  { places, lineOfVisit, visits, former }: Omit<Lines, 'hops'>,
+  seconds: Int32Array,
+) {
   const first = new Int32Array(visits.first.length);
   const rows: number[] = [];
   const slotOf = new Int32Array(first.length).fill(-1);

@@ -82,13 +82,15 @@ async function buildEvents(schedule: Schedule, frame: Frame, runs: TimedRun[], f
     const { trip, day, calls, firstCall, lastCall } = run;
     const origin = toFrameTime(frame, run.originSec);
     const lacks =
-      (plan.trips.stepFree[trip] === NO ? TRAIN_HAS_STEPS : 0) | (plan.trips.bike[trip] === NO ? NO_BIKES : 0);
+      (plan.trips.stepFree[trip] === NO ? TRAIN_HAS_STEPS : 0) |
+      (plan.trips.bike[trip] === NO ? NO_BIKES : 0);
     const lastEvent = firstEvent[index + 1] - 1;
     let event = frame.mirrored ? lastEvent : firstEvent[index];
     for (let call = firstCall; call <= lastCall; call++) {
       if (!isEvent(run, call)) continue;
       const place = plan.stops.place[calls.stop[call]];
-      const stop = platformsMatter[place] && calls === plan.calls ? plannedStop(plan, call, day) : calls.stop[call];
+      const stop =
+        platformsMatter[place] && calls === plan.calls ? plannedStop(plan, call, day) : calls.stop[call];
       const allows = calls.flags[call];
       events.place[event] = place;
       events.stop[event] = stop;

@@ -1,6 +1,7 @@
 import type { SearchOptions } from '@perron/domain/journey-query';
 import { LRUCache } from 'lru-cache';
-import { derived, remembered } from '../live/derived';
+import { remembered } from '../live/remembered';
+import { perPlan } from '../timetable/per-plan';
 import { changeSeconds, neighboursOf, stationChangeSeconds } from '../timetable/changes';
 import type { Timetable } from '../timetable/timetable';
 import { NEVER, type Network } from './network';
@@ -43,15 +44,20 @@ function buildTable(plan: Timetable, mirrored: boolean, options: SearchOptions):
   };
 }
 
-const tablesOf = derived((_plan: Timetable) => new LRUCache<string, ChangeTable>({ max: TABLES_KEPT }));
+const tablesOf = perPlan(() => new LRUCache<string, ChangeTable>({ max: TABLES_KEPT }));
 
 export function changeTable({ plan, mirrored }: Network, options: SearchOptions): ChangeTable {
   const key = `${mirrored} ${options.minTransferMin} ${options.walkSpeed} ${options.stepFree}`;
-  return remembered(tablesOf(plan), key, () => buildTable(plan, mirrored, options));
+  return remembered<string, ChangeTable>(tablesOf(plan), key, () => buildTable(plan, mirrored, options));
 }
 
 /** What a change needs between alighting at one event and boarding at another. */
-export function secondsBetween(network: Network, alighting: number, boarding: number, options: SearchOptions) {
+export function secondsBetween(
+  network: Network,
+  alighting: number,
+  boarding: number,
+  options: SearchOptions,
+) {
   const { plan, mirrored, runs, events } = network;
   const from = mirrored ? boarding : alighting;
   const to = mirrored ? alighting : boarding;

@@ -64,7 +64,9 @@ function retire(sweep: Sweep, query: OptionsQuery, fewestTrains: number, earlies
 function search(network: Network, query: OptionsQuery, departure: Period, arrival: Period): Option[] {
   const { mirrored } = network;
   const { count, counts, slowerSeconds, overrunSeconds = 0 } = query;
-  const [startEnds, goalEnds] = mirrored ? [query.destinations, query.origins] : [query.origins, query.destinations];
+  const [startEnds, goalEnds] = mirrored
+    ? [query.destinations, query.origins]
+    : [query.origins, query.destinations];
   const startTimes = inFrame(network, mirrored ? arrival : departure);
   const goalTimes = inFrame(network, mirrored ? departure : arrival);
   const horizon = startTimes.earliest;
@@ -82,7 +84,9 @@ function search(network: Network, query: OptionsQuery, departure: Period, arriva
 
   // Of journeys that set out this much too late only the arrival matters, so one pass takes them all.
   const farLater = startTimes.latest + slowerSeconds + 1;
-  const found: Times[] = sweep.explore(starts.take(farLater)).map(({ time }) => ({ start: farLater, goal: time }));
+  const found: Times[] = sweep
+    .explore(starts.take(farLater))
+    .map(({ time }) => ({ start: farLater, goal: time }));
   const options: Option[] = [];
   const counted: number[] = [];
 

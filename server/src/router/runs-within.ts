@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
-import { derived, remembered } from '../live/derived';
+import { remembered } from '../live/remembered';
+import { perPlan } from '../timetable/per-plan';
 import { runKey, type Run, type RunCalls, type Snapshot } from '../live/snapshot';
 import { dayOrigin, runsOn, serviceDaysOverlapping } from '../timetable/calendar';
 import type { Timetable } from '../timetable/timetable';
@@ -19,10 +20,10 @@ export interface TimedRun extends Run {
 
 const DAYS_KEPT = 128;
 
-const tripsByDay = derived((_plan: Timetable) => new LRUCache<number, Promise<Int32Array>>({ max: DAYS_KEPT }));
+const tripsByDay = perPlan(() => new LRUCache<number, Promise<Int32Array>>({ max: DAYS_KEPT }));
 
 const tripsOn = (plan: Timetable, day: number) =>
-  remembered(tripsByDay(plan), day, async () => {
+  remembered<number, Promise<Int32Array>>(tripsByDay(plan), day, async () => {
     const trips: number[] = [];
     await inTurns(plan.trips.ids.length, (from, until) => {
       for (let trip = from; trip < until; trip++) if (runsOn(plan, trip, day)) trips.push(trip);

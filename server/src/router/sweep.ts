@@ -206,7 +206,8 @@ export class Sweep {
   allowsChange(alighting: number, boarding: number, link: number): boolean {
     const { arrival, departure } = this.network.events;
     const usual = this.changes.seconds[link];
-    const needed = usual === PARTICULAR ? secondsBetween(this.network, alighting, boarding, this.wishes) : usual;
+    const needed =
+      usual === PARTICULAR ? secondsBetween(this.network, alighting, boarding, this.wishes) : usual;
     return departure[boarding] - arrival[alighting] >= needed;
   }
 }

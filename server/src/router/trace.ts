@@ -111,7 +111,9 @@ function withChanges(sweep: Sweep, boardings: Way[], trains: number, notBefore: 
   const { network, changes, alightings, roundEnds } = sweep;
   const { place, arrival, departure, flags } = network.events;
   const { stations } = network.plan;
-  const open = boardings.filter(({ from }) => !(flags[from] & sweep.barsBoarding) && departure[from] >= notBefore);
+  const open = boardings.filter(
+    ({ from }) => !(flags[from] & sweep.barsBoarding) && departure[from] >= notBefore,
+  );
   if (isWanted.length < network.placeCount) isWanted = new Uint8Array(network.placeCount);
   for (const { from } of open) isWanted[place[from]] = 1;
 

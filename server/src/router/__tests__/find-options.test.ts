@@ -1,0 +1,93 @@
+import { at, TEST_DAY } from '@perron/dev/testing/test-day';
+import { toMs } from '@perron/domain/time';
+import { describe, expect, test } from 'vitest';
+import type { Snapshot } from '../../live/snapshot';
+import { findStation } from '../../timetable/lookup';
+import { findOptions, type Option } from '../find-options';
+import type { Period } from '../network';
+import { bruteForce, type Outcome } from './brute-force';
+import { forManySeeds, randomOptions, randomRailway, type Dice } from './random-railway';
+
+const HOUR = 3600;
+const QUESTIONS = 6;
+
+const outcomeOf = ({ spans: _, ...outcome }: Option): Outcome => outcome;
+
+const isIn = (sec: number, { fromSec, untilSec }: Period) => sec >= fromSec && sec <= untilSec;
+
+function randomQuestion(dice: Dice, { plan }: Snapshot, day: string) {
+  const { int, oneIn, pick } = dice;
+  const free = [...plan.stations.keys()];
+  const ends = () =>
+    Array.from({ length: free.length > 3 && oneIn(3) ? 2 : 1 }, (_, index) => {
+      const minutes = index * int(1, 20);
+      return {
+        station: free.splice(int(0, free.length - 1), 1)[0],
+        seconds: minutes * 60,
+        distanceM: minutes * 75,
+      };
+    });
+  const { via, ...wishes } = randomOptions(
+    dice,
+    plan.stations.map(({ id }) => id),
+  );
+  const midnight = toMs(at('00:00', day)) / 1000;
+  const period = () => {
+    if (!oneIn(3)) return { fromSec: midnight - 24 * HOUR, untilSec: midnight + 60 * HOUR };
+    const fromSec = midnight + int(5 * 12, 9 * 12) * 300;
+    return { fromSec, untilSec: fromSec + int(12, 6 * 12) * 300 };
+  };
+  return {
+    origins: ends(),
+    destinations: ends(),
+    wishes: { ...wishes, viaStation: via === undefined ? undefined : findStation(plan, via) },
+    departure: period(),
+    arrival: period(),
+    slowerSeconds: pick([600, HOUR, Infinity]),
+    longestSeconds: pick([2, 30, 30]) * HOUR,
+  };
+}
+
+describe.each([
+  { when: 'on one morning', runs: 60, day: TEST_DAY },
+  {
+    when: 'with delays, cancellations, skipped calls and extra trains',
+    runs: 60,
+    day: TEST_DAY,
+    isLive: true,
+  },
+  { when: 'over the night when the clocks go forward', runs: 10, day: '2026-03-29', days: 3, isLive: true },
+  { when: 'over the night when the clocks go back', runs: 10, day: '2026-10-25', days: 3 },
+])('on random networks $when', ({ runs, ...railway }) => {
+  test('finds just what a brute-force search does, with the same rides in both directions', async () => {
+    let compared = 0;
+    await forManySeeds(runs, async (dice) => {
+      const snapshot = await randomRailway(dice, railway);
+      for (let asked = 0; asked < QUESTIONS; asked++) {
+        const question = randomQuestion(dice, snapshot, railway.day);
+        const judge = bruteForce(snapshot, question);
+        const expected = judge.options.filter(
+          ({ departureSec, arrivalSec }) =>
+            isIn(departureSec, question.departure) && isIn(arrivalSec, question.arrival),
+        );
+        const find = (take: 'first' | 'last', count: number) =>
+          findOptions(snapshot, { ...question, take, count });
+
+        const all = await find('first', Infinity);
+        expect(all.map(outcomeOf)).toEqual(expected);
+        expect(all.map(({ spans }) => judge.travel(spans))).toEqual(expected);
+        expect(await find('last', Infinity)).toEqual(all);
+
+        const count = dice.int(1, 4);
+        const untilSec = all.at(count - 1)?.departureSec ?? Infinity;
+        const fromSec = all.at(-count)?.departureSec ?? -Infinity;
+        expect(await find('first', count)).toEqual(
+          all.filter(({ departureSec }) => departureSec <= untilSec),
+        );
+        expect(await find('last', count)).toEqual(all.filter(({ departureSec }) => departureSec >= fromSec));
+        compared += expected.length;
+      }
+    });
+    expect(compared).toBeGreaterThan(runs * QUESTIONS);
+  });
+});
