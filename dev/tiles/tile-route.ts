@@ -1,6 +1,7 @@
 import type { Timetable } from '@perron/server/timetable/timetable';
 import type { RequestHandler } from 'express';
 import { z } from 'zod';
+import { sampleStreets } from '../sample/streets';
 import { drawTile, type Atlas } from './draw-tile';
 import { countryOutlines, railLines, shapeOf, type Shape } from './shapes';
 
@@ -15,7 +16,7 @@ function atlasOf(plan: Timetable): Atlas {
     countries: (countries ??= countryOutlines()),
     rails: railLines(plan),
     stations: plan.stations.map((station) => shapeOf([station], station.name)),
-    streets: [],
+    streets: sampleStreets().map(({ points, name }) => shapeOf(points, name)),
   };
   atlases.set(plan, atlas);
   return atlas;

@@ -18,6 +18,9 @@ export async function look(page: Page, name: string): Promise<void> {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await settle(page);
+    // Pictures that someone will look at also wait for the map to change its tiles.
+    if (process.env.SCREENSHOTS && (await page.locator('.leaflet-container').count()))
+      await page.waitForTimeout(2000);
     await page.screenshot({
       path: join(process.env.SCREENSHOTS ?? test.info().outputDir, `${name}-${colorScheme}.png`),
     });

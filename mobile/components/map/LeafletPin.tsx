@@ -22,9 +22,11 @@ export function LeafletPin({ map, pin }: { map: L.Map; pin: Pin }) {
     })
       .on('click', () => press())
       .on('keypress', ({ originalEvent }) => ['Enter', ' '].includes(originalEvent.key) && press())
+      .on('add', () => {
+        content.parentElement?.setAttribute('role', pressable ? 'button' : 'img');
+        content.parentElement?.setAttribute('aria-label', pin.label);
+      })
       .addTo(map);
-    marker.getElement()?.setAttribute('role', pressable ? 'button' : 'img');
-    marker.getElement()?.setAttribute('aria-label', pin.label);
     return () => void marker.remove();
   }, [map, content, lat, lon, pressable, pin.label]);
 

@@ -3,6 +3,8 @@ import * as Location from 'expo-location';
 
 const RECENT_MS = 60_000;
 const PATIENCE_MS = 12_000;
+// `maximumAge` is for browsers, where expo-location would accept a position of any age.
+const OPTIONS = { accuracy: Location.Accuracy.Balanced, maximumAge: RECENT_MS };
 
 export interface Fix {
   status: 'unasked' | 'found' | 'denied' | 'unavailable';
@@ -13,7 +15,7 @@ export interface Fix {
 const currentPosition = () =>
   new Promise<Location.LocationObject>((resolve, reject) => {
     const timer = setTimeout(reject, PATIENCE_MS);
-    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced })
+    Location.getCurrentPositionAsync(OPTIONS)
       .then(resolve, reject)
       .finally(() => clearTimeout(timer));
   });
