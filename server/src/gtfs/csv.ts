@@ -39,8 +39,9 @@ export class CsvReader<Column extends string> {
   }
 
   write(piece: string): void {
+    this.#unread += piece;
     // A return at the very end waits, since its line feed may come with the next piece.
-    this.#unread = (this.#unread + piece).replace(/\r\r?\n|\r(?!\r?$)/g, '\n');
+    if (this.#unread.includes('\r')) this.#unread = this.#unread.replace(/\r\r?\n|\r(?!\r?$)/g, '\n');
     this.#readWholeLines(false);
     if (this.#unread.length > FEED_LIMITS.lineLength) {
       throw new FeedError(`${this.table.file} line ${this.#line} is over a million characters long.`);

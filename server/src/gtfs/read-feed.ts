@@ -3,6 +3,7 @@ import type { Credit } from '@perron/domain/network';
 import type { Reader } from '@zip.js/zip.js';
 import { Archive, type Progress } from './archive';
 import type { Calls } from './calls';
+import { markCoaches } from './coaches';
 import { groupBy } from './columns';
 import { readFrequencies } from './frequencies';
 import { readPlatformOverrides, type PlatformOverrides } from './platform-overrides';
@@ -78,6 +79,7 @@ export async function readFeed(
     const cause = problems.count > 0 ? ` The first problem is in ${problemLine(problems.listed[0])}` : '';
     throw new FeedError(`The file has no usable trip.${cause}`);
   }
+  markCoaches(kept, calls, [...stops.values()]);
   const agencies = busiestFirst(allAgencies, kept);
   const timeZone = parseTimeZone(agencies[0].timeZone);
   if (!timeZone) {
