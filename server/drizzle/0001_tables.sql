@@ -40,6 +40,95 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_phone_unique" UNIQUE("phone")
 );
 --> statement-breakpoint
+CREATE TABLE "edit_log" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "edit_log_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"at" timestamp with time zone NOT NULL,
+	"editor" text NOT NULL,
+	"via" text,
+	"action" text NOT NULL,
+	"subject" text NOT NULL,
+	"record_id" uuid NOT NULL,
+	"station_ids" text[] NOT NULL,
+	"label" text NOT NULL,
+	"place" text NOT NULL,
+	"fields" jsonb NOT NULL,
+	"words" "tsvector" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "facilities" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" integer NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"updated_by" text NOT NULL,
+	"words" "tsvector" NOT NULL,
+	"station_id" text NOT NULL,
+	"station_name" text NOT NULL,
+	"category" text NOT NULL,
+	"description" text NOT NULL,
+	"location" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "shops" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" integer NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"updated_by" text NOT NULL,
+	"words" "tsvector" NOT NULL,
+	"station_id" text NOT NULL,
+	"station_name" text NOT NULL,
+	"name" text NOT NULL,
+	"category" text NOT NULL,
+	"opening_hours" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "step_free_states" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" integer NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"updated_by" text NOT NULL,
+	"words" "tsvector" NOT NULL,
+	"station_id" text NOT NULL,
+	"station_name" text NOT NULL,
+	"step_free" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "written_disruptions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" integer NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"updated_by" text NOT NULL,
+	"words" "tsvector" NOT NULL,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"route" text NOT NULL,
+	"cause" text NOT NULL,
+	"advice" text NOT NULL,
+	"alternative_transport" text NOT NULL,
+	"stations" jsonb NOT NULL,
+	"may_not_run" boolean NOT NULL,
+	"starts_at" timestamp with time zone NOT NULL,
+	"ends_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "feedback" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"category" text NOT NULL,
+	"status" text DEFAULT 'new' NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"words" "tsvector" NOT NULL,
+	"message" text NOT NULL,
+	"app_version" text NOT NULL,
+	"language" text NOT NULL,
+	"answers" jsonb DEFAULT '[]'::jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "feedback_senders" (
+	"feedback_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"reply_to" text
+);
+--> statement-breakpoint
 CREATE TABLE "live_messages" (
 	"source" text PRIMARY KEY NOT NULL,
 	"revision" uuid NOT NULL,
@@ -116,7 +205,22 @@ CREATE TABLE "street_tiles" (
 --> statement-breakpoint
 ALTER TABLE "known_installs" ADD CONSTRAINT "known_installs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback_senders" ADD CONSTRAINT "feedback_senders_feedback_id_feedback_id_fk" FOREIGN KEY ("feedback_id") REFERENCES "public"."feedback"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback_senders" ADD CONSTRAINT "feedback_senders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "timetable_chunks" ADD CONSTRAINT "timetable_chunks_hash_timetable_files_hash_fk" FOREIGN KEY ("hash") REFERENCES "public"."timetable_files"("hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "edit_log_record_id_index" ON "edit_log" USING btree ("record_id");--> statement-breakpoint
+CREATE INDEX "edit_log_subject_id_index" ON "edit_log" USING btree ("subject","id");--> statement-breakpoint
+CREATE INDEX "edit_log_station_ids_index" ON "edit_log" USING gin ("station_ids");--> statement-breakpoint
+CREATE INDEX "edit_log_words_index" ON "edit_log" USING gin ("words");--> statement-breakpoint
+CREATE INDEX "facilities_station_id_index" ON "facilities" USING btree ("station_id");--> statement-breakpoint
+CREATE INDEX "shops_station_id_index" ON "shops" USING btree ("station_id");--> statement-breakpoint
+CREATE INDEX "written_disruptions_ends_at_index" ON "written_disruptions" USING btree ("ends_at");--> statement-breakpoint
+CREATE INDEX "feedback_created_at_id_index" ON "feedback" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "feedback_status_created_at_id_index" ON "feedback" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "feedback_category_created_at_id_index" ON "feedback" USING btree ("category","created_at","id");--> statement-breakpoint
+CREATE INDEX "feedback_words_index" ON "feedback" USING gin ("words");--> statement-breakpoint
+CREATE INDEX "feedback_senders_user_id_index" ON "feedback_senders" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "feedback_senders_reply_to_index" ON "feedback_senders" USING btree ("reply_to");--> statement-breakpoint
 CREATE INDEX "places_family_index" ON "places" USING btree ("family");--> statement-breakpoint
 CREATE INDEX "places_keys_index" ON "places" USING gin ("keys");
