@@ -31,13 +31,17 @@ export type JourneyQuery = z.infer<typeof JourneyQuery>;
 export const PageRequest = JourneyQuery.extend({ cursor: z.string().max(500).optional() });
 export type PageRequest = z.infer<typeof PageRequest>;
 
+export function isPlannable(dateTime: string, nowMs: number): boolean {
+  const daysAhead = (toMs(dateTime) - nowMs) / DAY_MS;
+  return daysAhead >= -LIMITS.planDaysBack && daysAhead <= LIMITS.planDaysAhead;
+}
+
 /** Why a well-formed query cannot be planned. The app asks before sending, and the server on receiving. */
 export function queryFault(
   query: JourneyQuery,
   nowMs: number,
 ): 'same_place' | 'date_out_of_range' | undefined {
   if (isSamePlace(query.from, query.to)) return 'same_place';
-  const daysAhead = (toMs(query.dateTime) - nowMs) / DAY_MS;
-  if (daysAhead < -LIMITS.planDaysBack || daysAhead > LIMITS.planDaysAhead) return 'date_out_of_range';
+  if (!isPlannable(query.dateTime, nowMs)) return 'date_out_of_range';
   return undefined;
 }

@@ -1,5 +1,8 @@
-import { Screen } from '../components/ui';
+import { useTranslation } from 'react-i18next';
+import { LinkedQuery } from '../components/planner/LinkedQuery';
+import { ResultsScreen } from '../components/results/ResultsScreen';
 
-export default function ResultsScreen() {
-  return <Screen title="Results" />;
+export default function ResultsRoute() {
+  const { t } = useTranslation();
+  return <LinkedQuery title={t('results.title')}>{(query) => <ResultsScreen query={query} />}</LinkedQuery>;
 }

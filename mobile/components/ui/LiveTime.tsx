@@ -1,7 +1,7 @@
 import { delayMinutes, punctuality } from '@perron/domain/delay';
 import { clockTime, daysBetween, localDay } from '@perron/domain/time';
 import { StyleSheet, View } from 'react-native';
-import type { Timing } from '../../lib/format/formatter';
+import { shownMoment, type Timing } from '../../lib/format/formatter';
 import { Text } from './design-system/Text';
 
 interface Props extends Timing {
@@ -15,11 +15,9 @@ interface Props extends Timing {
 }
 
 export function LiveTime({ planned, expected, cancelled, timeZone, sinceDay, small, muted }: Props) {
-  const state = cancelled ? 'unknown' : punctuality(delayMinutes(planned, expected));
-  const moved = state === 'late' || state === 'slightly_late' ? expected : undefined;
-  const shown = moved ?? planned;
+  const shown = shownMoment({ planned, expected, cancelled });
   const daysLater = sinceDay ? daysBetween(sinceDay, localDay(shown, timeZone)) : 0;
-  const ink = state === 'late' ? 'late' : 'ink';
+  const ink = punctuality(delayMinutes(planned, expected)) === 'late' ? 'late' : 'ink';
   return (
     <View>
       <View style={styles.line}>
@@ -33,7 +31,7 @@ export function LiveTime({ planned, expected, cancelled, timeZone, sinceDay, sma
         </Text>
         {daysLater > 0 && <Text variant="tab" color="muted">{`+${daysLater}`}</Text>}
       </View>
-      {moved !== undefined && (
+      {shown !== planned && (
         <Text variant={small ? 'caption' : 'small'} color="muted" struck figures>
           {clockTime(planned, timeZone)}
         </Text>

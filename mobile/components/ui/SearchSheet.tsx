@@ -1,5 +1,5 @@
 import { LIMITS } from '@perron/domain/limits';
-import { useRef, type PropsWithChildren } from 'react';
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { space } from '../../lib/theme';
@@ -16,10 +16,21 @@ interface Props extends PropsWithChildren {
   /** The keyboard's search key. */
   onSubmit(): void;
   onClose(): void;
+  /** Stay in place under the field. */
+  shortcuts?: ReactNode;
 }
 
 /** A full-height sheet with a search field that has the keyboard at once. */
-export function SearchSheet({ title, placeholder, typed, onType, onSubmit, onClose, children }: Props) {
+export function SearchSheet({
+  title,
+  placeholder,
+  typed,
+  onType,
+  onSubmit,
+  onClose,
+  shortcuts,
+  children,
+}: Props) {
   const { t } = useTranslation();
   const field = useRef<TextInput>(null);
 
@@ -35,31 +46,34 @@ export function SearchSheet({ title, placeholder, typed, onType, onSubmit, onClo
       onClose={onClose}
       onShow={() => field.current?.focus()}
       header={
-        <TextField
-          ref={field}
-          role="searchbox"
-          label={placeholder}
-          labelHidden
-          icon="magnify"
-          placeholder={placeholder}
-          value={typed}
-          onChangeText={onType}
-          onSubmitEditing={onSubmit}
-          maxLength={LIMITS.searchLength}
-          autoCorrect={false}
-          autoComplete="off"
-          enterKeyHint="search"
-          trailing={
-            typed !== '' && (
-              <IconButton
-                icon="close-circle"
-                color="muted"
-                label={t('common.stationSearch.clear')}
-                onPress={clear}
-              />
-            )
-          }
-        />
+        <>
+          <TextField
+            ref={field}
+            role="searchbox"
+            label={placeholder}
+            labelHidden
+            icon="magnify"
+            placeholder={placeholder}
+            value={typed}
+            onChangeText={onType}
+            onSubmitEditing={onSubmit}
+            maxLength={LIMITS.searchLength}
+            autoCorrect={false}
+            autoComplete="off"
+            enterKeyHint="search"
+            trailing={
+              typed !== '' && (
+                <IconButton
+                  icon="close-circle"
+                  color="muted"
+                  label={t('common.stationSearch.clear')}
+                  onPress={clear}
+                />
+              )
+            }
+          />
+          {shortcuts}
+        </>
       }
     >
       {children}

@@ -18,6 +18,13 @@ export interface Timing {
   cancelled?: boolean;
 }
 
+/** The time to show: the expected one only when the train counts as late. */
+export function shownMoment({ planned, expected, cancelled }: Timing): Moment {
+  return cancelled || punctuality(delayMinutes(planned, expected)) === 'on_time'
+    ? planned
+    : (expected ?? planned);
+}
+
 /** Times, days and distances in words. Where no zone is given, the network's holds. */
 export function formatter(t: TFunction, language: Language, networkZone: string, clock: Clock) {
   const locale = LOCALES[language];
@@ -53,6 +60,17 @@ export function formatter(t: TFunction, language: Language, networkZone: string,
       const [hours, minutes] = [Math.floor(totalMin / 60), totalMin % 60];
       if (hours === 0) return t('common.minutes', { minutes });
       return minutes === 0 ? t('common.hours', { hours }) : t('common.hoursMinutes', { hours, minutes });
+    },
+
+    /** "1 hour 5 minutes" */
+    spokenDuration(totalMin: number): string {
+      const [hours, minutes] = [Math.floor(totalMin / 60), totalMin % 60];
+      return [
+        hours > 0 && t('common.spoken.hours', { count: hours }),
+        (minutes > 0 || hours === 0) && t('common.spoken.minutes', { count: minutes }),
+      ]
+        .filter(Boolean)
+        .join(' ');
     },
 
     /** "450 m", "2.4 km" */

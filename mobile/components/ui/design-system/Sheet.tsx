@@ -14,6 +14,8 @@ interface Props extends PropsWithChildren {
   full?: boolean;
   /** Off for content that fills the sheet or scrolls by itself. */
   scroll?: boolean;
+  /** A button beside Close. */
+  action?: ReactNode;
   /** Stays in place under the title. */
   header?: ReactNode;
   /** Stays in place above the keyboard. */
@@ -21,7 +23,17 @@ interface Props extends PropsWithChildren {
 }
 
 /** Open for as long as it is mounted. */
-export function Sheet({ title, onClose, onShow, full, scroll = true, header, footer, children }: Props) {
+export function Sheet({
+  title,
+  onClose,
+  onShow,
+  full,
+  scroll = true,
+  action,
+  header,
+  footer,
+  children,
+}: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -51,6 +63,7 @@ export function Sheet({ title, onClose, onShow, full, scroll = true, header, foo
             <Text variant="title" level={1} style={styles.filling}>
               {title}
             </Text>
+            {action}
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
           {header ? <View style={styles.header}>{header}</View> : null}

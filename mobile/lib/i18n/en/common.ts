@@ -23,6 +23,10 @@ export default {
   kind: { train: 'Train', bus: 'Bus', tram: 'Tram', metro: 'Metro' },
   status: { onTime: 'On time', cancelled: 'Cancelled', noLiveData: 'No live data' },
   spoken: {
+    hours_one: '{{count}} hour',
+    hours_other: '{{count}} hours',
+    minutes_one: '{{count}} minute',
+    minutes_other: '{{count}} minutes',
     onTime: 'on time',
     cancelled: 'cancelled',
     noLiveData: 'no live data',

@@ -1,1 +1,31 @@
-export default {};
+export default {
+  title: 'Journeys',
+  found_one: '{{count}} journey found',
+  found_other: '{{count}} journeys found',
+  earlier: 'Earlier',
+  later: 'Later',
+  noMore: { earlier: 'No earlier journeys', later: 'No later journeys' },
+  boardAt: 'Board at {{station}}, {{time}}',
+  alternative: 'Alternative, offered because of live changes',
+  disruption: 'Disruption on this journey',
+  planned_work: 'Planned works on this journey',
+  mayNotRun: 'May not run',
+  otherDay: {
+    depart: 'The first journey leaves on a later day: {{when}}.',
+    arrive: 'The last journey in time arrives on an earlier day: {{when}}.',
+  },
+  timetableEnds: 'The timetable is only known up to and including {{date}}.',
+  farWalk: {
+    title: 'Too far to walk',
+    from: 'Times start at {{station}}, {{distance}} from {{place}}. Take a bike, bus or taxi to get there.',
+    to: 'Times stop at {{station}}, {{distance}} from {{place}}. Take a bike, bus or taxi from there.',
+  },
+  none: {
+    title: 'No journeys found',
+    noService: 'No trains connect these places within a day of this time.',
+    blocked_one: 'There are journeys without this search option: {{options}}.',
+    blocked_other: 'There are journeys without these search options: {{options}}.',
+    when: 'Change date or time',
+    options: 'Change options',
+  },
+};

@@ -26,6 +26,10 @@ export default {
   kind: { train: 'Trein', bus: 'Bus', tram: 'Tram', metro: 'Metro' },
   status: { onTime: 'Op tijd', cancelled: 'Rijdt niet', noLiveData: 'Geen live-info' },
   spoken: {
+    hours_one: '{{count}} uur',
+    hours_other: '{{count}} uur',
+    minutes_one: '{{count}} minuut',
+    minutes_other: '{{count}} minuten',
     onTime: 'op tijd',
     cancelled: 'rijdt niet',
     noLiveData: 'geen live-informatie',

@@ -1,0 +1,54 @@
+import type { Disruption } from '@perron/domain/disruption';
+import type { Journey } from '@perron/domain/journey';
+import { ridesOf } from '@perron/domain/journey-state';
+import type { JourneyWords } from '../../lib/journey/journey-words';
+import { startOf } from '../../lib/journey/stops';
+import type { Tone } from '../../lib/theme';
+import { CHANGE_LOOKS } from '../journey/ChangeRow';
+import type { IconName } from '../ui';
+
+interface Remark {
+  text: string;
+  icon: IconName;
+  tone: Tone;
+}
+
+/** What the traveller should know before choosing this option. */
+export function remarksOn(journey: Journey, disruptions: Disruption[], words: JourneyWords): Remark[] {
+  const { t } = words;
+  const remarks: Remark[] = [];
+
+  ridesOf(journey).forEach((ride, index) => {
+    if (index === 0 && journey.legs[0]?.kind === 'walk') {
+      const stop = startOf(ride);
+      remarks.push({
+        tone: 'neutral',
+        icon: 'walk',
+        text: t('results.boardAt', { time: words.shownTime(stop), station: words.name(stop) }),
+      });
+    }
+    if (ride.cancelled) {
+      remarks.push({
+        tone: 'critical',
+        icon: 'close-circle-outline',
+        text: t('journey.rideCancelled', { service: words.service(ride) }),
+      });
+    }
+    const change = journey.changes[index];
+    if (change && change.state !== 'ok')
+      remarks.push({ ...CHANGE_LOOKS[change.state], text: words.change(change, ride) });
+  });
+
+  const worst = disruptions.find(({ mayNotRun }) => mayNotRun) ?? disruptions[0];
+  if (worst) {
+    const tone = worst.kind === 'planned_work' && !worst.mayNotRun ? 'late' : 'critical';
+    remarks.push({
+      tone,
+      icon: 'alert-outline',
+      text: t(`results.${worst.mayNotRun ? 'mayNotRun' : worst.kind}`),
+    });
+  }
+  if (journey.status === 'alternative')
+    remarks.push({ tone: 'neutral', icon: 'directions-fork', text: t('results.alternative') });
+  return remarks;
+}

@@ -1,0 +1,38 @@
+import type { Disruption } from '@perron/domain/disruption';
+import type { LiveState } from '@perron/domain/network';
+import type { PlannedJourney } from '@perron/domain/planning';
+import { useQueryClient } from '@tanstack/react-query';
+import { createURL } from 'expo-linking';
+import { router } from 'expo-router';
+import { useCallback } from 'react';
+import { queryParams, type Params } from '../planner/query-params';
+
+export interface OpenJourney extends PlannedJourney {
+  disruptions: Disruption[];
+  live?: LiveState;
+}
+
+/** The search that finds this journey again, and how to tell it from the other options. */
+const journeyParams = ({ query, journey }: PlannedJourney) => ({
+  ...queryParams({ ...query, mode: 'depart', dateTime: journey.plannedDeparture }),
+  until: journey.plannedArrival,
+  id: journey.id,
+});
+
+export const journeyKey = (params: Params) => ['journey', params];
+
+export const journeyLink = (planned: PlannedJourney) =>
+  `${createURL('journey')}?${new URLSearchParams(journeyParams(planned))}`;
+
+/** Gives the function that opens Journey detail at once, with what is known already. */
+export function useOpenJourney() {
+  const client = useQueryClient();
+  return useCallback(
+    (known: OpenJourney) => {
+      const params = journeyParams(known);
+      client.setQueryData(journeyKey(params), known);
+      router.push({ pathname: '/journey', params });
+    },
+    [client],
+  );
+}
