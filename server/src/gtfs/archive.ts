@@ -10,6 +10,7 @@ const REQUIRED = ['agency.txt', 'stops.txt', 'routes.txt', 'trips.txt', 'stop_ti
 /** Without one of these, trains would be shown that do not run, or changes that cannot be made. */
 const DECISIVE = ['calendar.txt', 'calendar_dates.txt', 'frequencies.txt', 'transfers.txt'];
 const DISPENSABLE = ['translations.txt', 'stop_time_overrides.txt', 'feed_info.txt', 'attributions.txt'];
+const SURPLUS = 'this row has more values than the header has columns. A value with a comma needs quotes.';
 const SMALL_TABLE_BYTES = 16 * 2 ** 20;
 
 /** Many tools write headers that disagree in small ways. The checksum is what proves a table whole. */
@@ -81,7 +82,11 @@ export class Archive {
   async read<Column extends string>(table: Table<Column>, visit: Visit<Column>): Promise<void> {
     const entry = this.tables.get(table.file);
     if (!entry) return;
-    const csv = new CsvReader(table, visit, this.problems);
+    const csv = new CsvReader(
+      table,
+      (row, line, hasSurplus) => visit(row, line, hasSurplus) ?? (hasSurplus ? SURPLUS : undefined),
+      this.problems,
+    );
     const decoder = new StringDecoder('utf8');
     const write = (bytes: Uint8Array) => {
       csv.write(decoder.write(bytes));

@@ -6,13 +6,19 @@ export interface Table<Column extends string> {
   file: string;
   needs: readonly Column[];
   may?: readonly Column[];
+  /** For a column that goes by other names too. It is given each header name, trimmed and in lower case. */
+  columnOf?: (headerName: string) => string;
 }
 
 /** A view of the row being read: trimmed, and '' where the file has nothing. Copy what must outlast the visit. */
 export type Row<Column extends string> = Readonly<Record<Column, string>>;
 
-/** Returns what is wrong with the row, if anything is. */
-export type Visit<Column extends string> = (row: Row<Column>, line: number) => string | undefined;
+/** Returns what is wrong with the row, if anything is. `hasSurplus` means values beyond the last column. */
+export type Visit<Column extends string> = (
+  row: Row<Column>,
+  line: number,
+  hasSurplus: boolean,
+) => string | undefined;
 
 const DELIMITER = /[,;\t|]/;
 const MOST_LINES_ABOVE_HEADER = 20;
@@ -20,11 +26,17 @@ const LONGEST_QUOTED_VALUE = 10_000;
 
 const countLineEnds = (text: string) => text.split('\n').length - 1;
 
+function hasValue(cells: string[], from: number): boolean {
+  for (let index = from; index < cells.length; index++) if (cells[index].trim()) return true;
+  return false;
+}
+
 /** Takes a table's text piece by piece and visits its rows, with their line numbers. */
 export class CsvReader<Column extends string> {
   #unread = '';
   #line = 1;
   #delimiter = ',';
+  #width = 0;
   #cells: string[] = [];
   #row?: Row<Column>;
   #missing: readonly Column[];
@@ -80,7 +92,8 @@ export class CsvReader<Column extends string> {
       errors.length > 0 || text === '' ? text.split('\n').map((line) => this.#cellsOf(line)) : data;
     const maySpanLines = text.includes('"');
     for (this.#cells of records) {
-      const fault = this.#cells.some((cell) => cell.trim()) && this.visit(row, this.#line);
+      const fault =
+        hasValue(this.#cells, 0) && this.visit(row, this.#line, hasValue(this.#cells, this.#width));
       if (fault) this.problems.add(this.table.file, this.#line, fault);
       this.#line++;
       if (!maySpanLines) continue;
@@ -96,7 +109,7 @@ export class CsvReader<Column extends string> {
 
   /** Passes over what a spreadsheet may put above the header. */
   #findHeader(): Row<Column> | undefined {
-    const { file, needs, may = [] } = this.table;
+    const { file, needs, may = [], columnOf = (name) => name } = this.table;
     for (let end; (end = this.#unread.indexOf('\n')) >= 0;) {
       const line = this.#unread.slice(0, end);
       this.#unread = this.#unread.slice(end + 1);
@@ -105,11 +118,14 @@ export class CsvReader<Column extends string> {
       this.#hasText ||= line.trim() !== '';
 
       this.#delimiter = DELIMITER.exec(line.trim())?.[0] ?? ',';
-      const names = this.#cellsOf(line).map((name) => name.replaceAll('"', '').trim().toLowerCase());
+      const names = this.#cellsOf(line).map((name) =>
+        columnOf(name.replaceAll('"', '').trim().toLowerCase()),
+      );
       const missing = needs.filter((column) => !names.includes(column));
       if (missing.length < this.#missing.length) this.#missing = missing;
       const columns = [...needs, ...may];
       if (missing.length === 0 && columns.some((column) => names.includes(column))) {
+        this.#width = names.length;
         return this.#viewOf(columns, names);
       }
     }
