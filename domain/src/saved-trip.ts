@@ -34,6 +34,9 @@ export const SaveAnswer = z.object({ savedTrip: SavedTrip });
 
 export const SavedTripList = z.object({ savedTrips: z.array(SavedTrip) });
 
+/** The Android notification channel that the app makes and every push names. */
+export const PUSH_CHANNEL_ID = 'trips';
+
 export const PushData = z.object({
   savedTripId: z.string(),
   reason: z.enum(['delay', 'cancelled', 'platform', 'missed_change', 'reinstated', 'timetable', 'works']),

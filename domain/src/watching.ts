@@ -1,18 +1,23 @@
 import type { Journey } from './journey';
-import { journeyArrivalMs } from './journey-state';
+import { arrivalMs } from './journey-state';
 import { isRepeating, type Repetition } from './repeats';
 import { DAY_MS, HOUR_MS, toMs } from './time';
 
-export const WATCH_AHEAD_MS = 2 * HOUR_MS;
-export const EXPIRES_AFTER_MS = DAY_MS;
+const WATCH_AHEAD_MS = 2 * HOUR_MS;
 
 export const watchedFromMs = (journey: Journey) => toMs(journey.plannedDeparture) - WATCH_AHEAD_MS;
 
-export const hasArrived = (journey: Journey, nowMs: number) => nowMs >= journeyArrivalMs(journey);
+/** When the last of its legs arrives, which after a missed change need not be the last leg. */
+export const watchedUntilMs = (journey: Journey) => Math.max(...journey.legs.map(arrivalMs));
+
+export const hasArrived = (journey: Journey, nowMs: number) => nowMs >= watchedUntilMs(journey);
 
 export const isWatched = (journey: Journey, nowMs: number) =>
   nowMs >= watchedFromMs(journey) && !hasArrived(journey, nowMs);
 
 /** A repeating trip never expires. */
+export const expiryMs = (trip: Repetition & { journey: Journey }) =>
+  isRepeating(trip) ? undefined : toMs(trip.journey.plannedArrival) + DAY_MS;
+
 export const isExpired = (trip: Repetition & { journey: Journey }, nowMs: number) =>
-  !isRepeating(trip) && nowMs > toMs(trip.journey.plannedArrival) + EXPIRES_AFTER_MS;
+  nowMs >= (expiryMs(trip) ?? Infinity);

@@ -3,12 +3,16 @@ import type { Context } from '../feature';
 import { Refusal } from '../http/refusal';
 import { findCaller, type Caller } from './sessions';
 
-/** No caller for a missing or ended session. A failed look-up rejects, so it never passes for signed out. */
+/** No caller for a missing or ended session. A failed look-up never passes for signed out. */
 export const maybeSignedIn =
   (context: Context) =>
   async (request: Request): Promise<Caller | undefined> => {
     const token = /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
-    return token ? findCaller(context, token) : undefined;
+    if (!token) return undefined;
+    return findCaller(context, token).catch((err: unknown) => {
+      context.log.error({ err }, 'A session could not be looked up');
+      throw new Refusal('unavailable', 'The session cannot be looked up.');
+    });
   };
 
 export const signedIn =

@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../feature';
 import { callerLanguages } from '../http/caller';
 import { endpoint } from '../http/endpoint';
+import { moveThreshold } from '../saved-trips/store';
 import { signedIn } from './guards';
 import { registerPushToken } from './sessions';
 import { users } from './tables';
@@ -30,6 +31,7 @@ export function meEndpoints(context: Context) {
         withAccount(db, actor.user.id, async (tx, account) => {
           const changed = { ...account, ...body };
           await tx.update(users).set(AlertPreferences.parse(changed)).where(eq(users.id, account.id));
+          await moveThreshold(tx, account.id, account.thresholdMin, changed.thresholdMin);
           return { user: describeUser(changed) };
         }),
     ),

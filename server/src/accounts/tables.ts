@@ -28,7 +28,9 @@ export const sessions = pgTable(
     tokenHash: text().notNull().unique('sessions_token_hash_unique'),
     usedAt: timestamp({ withTimezone: true }).notNull(),
     pushToken: text().unique('sessions_push_token_unique'),
-    platform: text({ enum: ['ios', 'android'] }),
+    platform: text({ enum: ['ios', 'android'] })
+      .notNull()
+      .default('android'),
     language: text().$type<Language>().notNull().default('en'),
   },
   (table) => [index().on(table.userId)],

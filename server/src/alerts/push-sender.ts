@@ -10,9 +10,15 @@ export interface Push {
   lifetimeSeconds: number;
 }
 
-export type PushOutcome = 'sent' | 'dead_token' | 'failed';
+/** A `mismatch` is a token that does not fit the gateway's app or environment, where either may be wrong. */
+export type PushOutcome = 'sent' | 'dead_token' | 'mismatch' | 'failed';
+
+export const PUSHES_PER_CALL = 100;
 
 export interface PushSender {
-  /** One outcome for each push, in order. Rejects when the gateway cannot be reached. */
+  /**
+   * Takes up to `PUSHES_PER_CALL` pushes, all for one platform, and gives their outcomes in order.
+   * Rejects when the gateway cannot be reached.
+   */
   send(pushes: Push[]): Promise<PushOutcome[]>;
 }

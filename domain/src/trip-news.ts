@@ -1,0 +1,179 @@
+import { punctuality } from './delay';
+import type { Journey, Ride } from './journey';
+import { arrivalMs, departureMs, journeyDelayMin, ridesOf } from './journey-state';
+import type { PushData } from './saved-trip';
+import { clockTime, MINUTE_MS } from './time';
+
+const DELAY_STEP_MIN = 5;
+
+/** What an account has been told about a journey. Rides and changes are known by their index. */
+export interface Told {
+  delayMin?: number;
+  cancelled?: number[];
+  /** The check that first found the cancellation left out of the feed. */
+  omittedIn?: number;
+  missed?: number[];
+  platforms?: Record<number, string>;
+  /** A `timetableMark`. */
+  timetable?: string;
+  works?: boolean;
+}
+
+/** A fresh, matching feed has an update for a run or leaves it out. A stale or empty one says nothing. */
+export type FeedWord = 'updated' | 'omitted' | 'silent';
+
+/** What one check sees of a journey. It is the same for everyone who has saved it. */
+export type Sighting = ReturnType<typeof sight>;
+
+/** What one traveller wants to hear at this moment. */
+export interface Interest {
+  thresholdMin: number;
+  /** The trip is being watched, so everything but works is news. */
+  watched: boolean;
+  /** It is the evening before, and the traveller wants its warning. */
+  evening: boolean;
+  /** A new timetable has come in, and it is not night. */
+  imported: boolean;
+  /** The `timetableMark` that a repeating trip was last made with, which is no news the next time. */
+  familiarMark?: string;
+}
+
+export type News =
+  | { reason: 'cancelled' | 'reinstated'; ride: number }
+  | { reason: 'platform'; ride: number; platform: string; former: string }
+  | { reason: 'delay'; delayMin: number; isOver: boolean }
+  | { reason: 'missed_change' | 'timetable' | 'works' };
+
+interface Finding {
+  news?: News[];
+  told?: Told;
+}
+
+export const isGone = (ride: Ride) => ride.timetableChange?.kind === 'gone';
+
+/** How the timetable differs from the one that a journey was saved on, whatever the day; '' if it does not. */
+export function timetableMark(rides: Ride[], timeZone: string): string {
+  if (rides.every((ride) => !ride.timetableChange)) return '';
+  const times = (ride: Ride) =>
+    `${clockTime(ride.plannedDep, timeZone)}-${clockTime(ride.plannedArr, timeZone)}`;
+  return rides.map((ride) => (isGone(ride) ? 'gone' : times(ride))).join(' ');
+}
+
+export function sight(
+  journey: Journey,
+  check: { id: number; nowMs: number; timeZone: string; hasWorks: boolean; feedWord(ride: number): FeedWord },
+) {
+  const rides = ridesOf(journey);
+  // Feeds drop the calls that a train has left, so a change that was made can look missed afterwards.
+  const missedChange = rides.findIndex(
+    (ride, index) => journey.changes[index]?.state === 'missed' && arrivalMs(ride) >= check.nowMs,
+  );
+  return {
+    ...check,
+    journey,
+    rides,
+    missedChange: missedChange < 0 ? undefined : missedChange,
+    delayMin: journeyDelayMin(journey, check.nowMs),
+    mark: timetableMark(rides, check.timeZone),
+  };
+}
+
+function cancellation({ rides, nowMs, id, feedWord }: Sighting, told: Told): Finding {
+  // A cancelled train loses its expected times, so it counts as being as late as it last was.
+  const lateMs = (told.delayMin ?? 0) * MINUTE_MS;
+  const isAhead = (ride: Ride) => ride === rides.at(-1) || arrivalMs(ride) + lateMs > nowMs;
+  const known = told.cancelled ?? [];
+  const cancelled = rides.flatMap((ride, index) =>
+    ride.cancelled && !isGone(ride) && isAhead(ride) ? index : [],
+  );
+  const fresh = cancelled.find((index) => !known.includes(index));
+  if (fresh !== undefined) {
+    const all = [...new Set([...known, ...cancelled])];
+    return { news: [{ reason: 'cancelled', ride: fresh }], told: { cancelled: all, omittedIn: undefined } };
+  }
+  if (known.length === 0) return {};
+  if (rides.some((ride) => ride.cancelled)) {
+    return told.omittedIn === undefined ? {} : { told: { omittedIn: undefined } };
+  }
+
+  // Feeds drop a train once its time has passed, which does not mean that it ran.
+  const canBeBoarded = rides.every((ride, index) => !known.includes(index) || departureMs(ride) > nowMs);
+  const words = known.map(feedWord);
+  if (!canBeBoarded || words.includes('silent')) return {};
+  if (words.includes('omitted') && (told.omittedIn ?? id) === id) return { told: { omittedIn: id } };
+  return {
+    news: [{ reason: 'reinstated', ride: Math.min(...known) }],
+    told: { cancelled: undefined, omittedIn: undefined },
+  };
+}
+
+function timetableChange({ mark }: Sighting, told: Told, { familiarMark }: Interest): Finding {
+  const known = told.timetable === undefined ? ['', familiarMark] : [told.timetable];
+  return known.includes(mark) ? {} : { news: [{ reason: 'timetable' }], told: { timetable: mark } };
+}
+
+function missedConnection({ missedChange: change }: Sighting, { missed = [] }: Told): Finding {
+  if (change === undefined || missed.includes(change)) return {};
+  return { news: [{ reason: 'missed_change' }], told: { missed: [...missed, change] } };
+}
+
+function platformChanges({ rides, nowMs, feedWord }: Sighting, told: Told): Finding {
+  const news: News[] = [];
+  let { platforms } = told;
+  rides.forEach((ride, index) => {
+    const former = platforms?.[index] ?? ride.platformPlanned;
+    const platform = ride.platformActual ?? ride.platformPlanned;
+    if (platform === undefined || platform === former || departureMs(ride) < nowMs) return;
+    // Losing live data does not move a train back.
+    if (platform === ride.platformPlanned && feedWord(index) !== 'updated') return;
+    platforms = { ...platforms, [index]: platform };
+    if (former !== undefined) news.push({ reason: 'platform', ride: index, platform, former });
+  });
+  return platforms === told.platforms ? {} : { news, told: { platforms } };
+}
+
+function delayChange(
+  { delayMin }: Sighting,
+  { delayMin: lastMin }: Told,
+  { thresholdMin }: Interest,
+): Finding {
+  if (delayMin === undefined) return {};
+  const reachesThreshold = delayMin >= thresholdMin && (lastMin ?? 0) < thresholdMin;
+  const hasMoved = lastMin !== undefined && Math.abs(delayMin - lastMin) >= DELAY_STEP_MIN;
+  if (!reachesThreshold && !hasMoved) return {};
+  const isOver = delayMin < thresholdMin && punctuality(delayMin) === 'on_time';
+  return { news: [{ reason: 'delay', delayMin, isOver }], told: { delayMin } };
+}
+
+const plannedWorks = ({ hasWorks }: Sighting, told: Told): Finding =>
+  hasWorks && !told.works ? { news: [{ reason: 'works' }], told: { works: true } } : {};
+
+/**
+ * Decides what to push. All the news of one check goes out as one push, and `told` is the record to keep
+ * with it: the very same object when nothing has changed.
+ */
+export function newsFor(sighting: Sighting, before: Told, interest: Interest): { news: News[]; told: Told } {
+  const news: News[] = [];
+  let told = before;
+  const look = (rule: (sighting: Sighting, told: Told, interest: Interest) => Finding) => {
+    const finding = rule(sighting, told, interest);
+    if (finding.news) news.push(...finding.news);
+    if (finding.told) told = { ...told, ...finding.told };
+  };
+
+  const { watched, evening, imported } = interest;
+  if (watched || evening) look(cancellation);
+  if (watched || evening || imported) look(timetableChange);
+  // Nobody is on a journey that is off, so its other trains are no news.
+  if (!told.cancelled && !sighting.rides.some(isGone)) {
+    if (watched || news.length > 0) look(missedConnection);
+    if (watched) [platformChanges, delayChange].forEach(look);
+  }
+  if (evening) look(plannedWorks);
+  return { news, told };
+}
+
+const GRAVEST_FIRST = ['cancelled', 'timetable', 'missed_change', 'reinstated', 'platform', 'delay'] as const;
+
+export const gravestReason = (news: News[]): PushData['reason'] =>
+  GRAVEST_FIRST.find((reason) => news.some((item) => item.reason === reason)) ?? 'works';

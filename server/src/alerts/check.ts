@@ -1,0 +1,116 @@
+import { isRide, type Journey } from '@perron/domain/journey';
+import { HOUR_MS } from '@perron/domain/time';
+import { newsFor, sight, type FeedWord, type Told } from '@perron/domain/trip-news';
+import { watchedFromMs } from '@perron/domain/watching';
+import { disruptionsOf } from '../disruptions/affected';
+import { feedWordOn, lastKnownJourney } from '../journeys/last-known';
+import { refreshJourney } from '../journeys/refresh';
+import type { Snapshot } from '../live/snapshot';
+import { arrivalUpdater, zoneOf } from '../saved-trips/occurrence';
+import { EVERY_ROUND } from '../saved-trips/tables';
+import type { DueTrip } from './due-trips';
+import { eveningBefore, nextDaytimeMs } from './hours';
+
+/** A feed may tell of a delay only after the train should have arrived. */
+const LATE_WORD_MS = HOUR_MS;
+/** Tomorrow's trips far outnumber the watched ones, and their news is not urgent. */
+const ROUNDS_PER_EVENING_LOOK = 5;
+
+/** What holds for all the trips of one batch. */
+export interface Check {
+  roundId: number;
+  roundMs: number;
+  snapshot: Snapshot;
+  nowMs: number;
+  canPush: boolean;
+}
+
+export const worksOn = ({ snapshot, nowMs }: Check, journey: Journey, languages: string[] = []) =>
+  disruptionsOf(snapshot, [journey], languages, nowMs).filter(({ kind }) => kind === 'planned_work');
+
+/** For each boarding, the least that the feed says of the trips that the traveller stays seated through. */
+function feedWords(snapshot: Snapshot, journey: Journey): FeedWord[] {
+  const words: FeedWord[] = [];
+  for (const ride of journey.legs.filter(isRide)) {
+    const both = [ride.staySeated && words.pop(), feedWordOn(snapshot, ride)];
+    words.push((['silent', 'omitted'] as const).find((word) => both.includes(word)) ?? 'updated');
+  }
+  return words;
+}
+
+export type Observation = ReturnType<typeof observe>;
+
+/** The part of a check that all who travel on one outline share. */
+export function observe(check: Check, outline: Journey) {
+  const { snapshot, nowMs } = check;
+  const journey = refreshJourney(snapshot, outline, nowMs);
+  const lastKnown =
+    snapshot.lastKnown === snapshot.overlay ? journey : lastKnownJourney(snapshot, outline, nowMs);
+  const timeZone = zoneOf(snapshot.plan, journey);
+  let words: FeedWord[] | undefined;
+  return {
+    sighting: sight(journey, {
+      id: check.roundId,
+      nowMs,
+      timeZone,
+      hasWorks: worksOn(check, journey).length > 0,
+      feedWord: (ride) => (words ??= feedWords(snapshot, journey))[ride],
+    }),
+    watchedFromMs: watchedFromMs(journey),
+    updateArrival: arrivalUpdater(lastKnown, nowMs),
+  };
+}
+
+/** Before its watch, a trip is looked at after each import, and through the evening before. */
+function beforeWatch({ nowMs, roundMs, snapshot }: Check, { sighting }: Observation, trip: DueTrip) {
+  const { fromMs, untilMs } = eveningBefore(trip.day, sighting.timeZone);
+  const isEvening = nowMs >= fromMs && nowMs < untilMs;
+  const isChanged =
+    trip.planVersion !== snapshot.plan.version && sighting.mark !== (trip.told?.timetable ?? '');
+  const mayPushMs = isChanged ? nextDaytimeMs(nowMs, sighting.timeZone) : nowMs;
+  const looks = [mayPushMs, isEvening ? nowMs + Math.ceil(ROUNDS_PER_EVENING_LOOK * roundMs) : fromMs];
+  return {
+    isEvening,
+    isImportDue: isChanged && mayPushMs === nowMs,
+    isImportPutOff: mayPushMs > nowMs,
+    nextLookMs: Math.min(...looks.filter((ms) => ms > nowMs)),
+  };
+}
+
+export type Verdict = ReturnType<typeof judge>;
+
+/** One trip's news, and what becomes of its row. */
+export function judge(check: Check, observation: Observation, trip: DueTrip, toldBefore: Told) {
+  const { nowMs } = check;
+  const arrivalMs = observation.updateArrival(trip.arrivalMs - trip.walkAfterMs) + trip.walkAfterMs;
+  const watchFromMs = observation.watchedFromMs - trip.walkBeforeMs;
+  const early = nowMs < watchFromMs ? beforeWatch(check, observation, trip) : undefined;
+  // Once off the last train, there is nothing left to tell.
+  const listens = check.canPush && trip.notify && trip.accountNotify && nowMs < arrivalMs - trip.walkAfterMs;
+  const watched = listens && !early;
+
+  const { news, told } = newsFor(observation.sighting, toldBefore, {
+    thresholdMin: trip.thresholdMin,
+    familiarMark: trip.familiarMark,
+    watched,
+    evening: listens && trip.eveningBefore && early?.isEvening === true,
+    imported: listens && early?.isImportDue === true,
+  });
+
+  const whileWatched = nowMs < arrivalMs + LATE_WORD_MS ? EVERY_ROUND : null;
+  return {
+    trip,
+    sighting: observation.sighting,
+    news,
+    /** Nothing when the record stays as it is. */
+    told: told === toldBefore ? undefined : told,
+    row: {
+      ref: trip.ref,
+      revision: trip.revision + 1,
+      arrivalMs,
+      dueAtMs: early ? Math.min(early.nextLookMs, watchFromMs) : whileWatched,
+      planVersion: early?.isImportPutOff ? trip.planVersion : check.snapshot.plan.version,
+      checkedAtMs: watched ? nowMs : trip.checkedAtMs,
+    },
+  };
+}
