@@ -11,7 +11,7 @@ CREATE TABLE "sessions" (
 	"token_hash" text NOT NULL,
 	"used_at" timestamp with time zone NOT NULL,
 	"push_token" text,
-	"platform" text,
+	"platform" text DEFAULT 'android' NOT NULL,
 	"language" text DEFAULT 'en' NOT NULL,
 	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash"),
 	CONSTRAINT "sessions_push_token_unique" UNIQUE("push_token")
@@ -38,6 +38,30 @@ CREATE TABLE "users" (
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email"),
 	CONSTRAINT "users_phone_unique" UNIQUE("phone")
+);
+--> statement-breakpoint
+CREATE TABLE "job_runners" (
+	"id" text PRIMARY KEY NOT NULL,
+	"seen_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_records" (
+	"user_id" uuid NOT NULL,
+	"record_key" text NOT NULL,
+	"told" json NOT NULL,
+	"arrival_ms" bigint NOT NULL,
+	CONSTRAINT "push_records_user_id_record_key_pk" PRIMARY KEY("user_id","record_key")
+);
+--> statement-breakpoint
+CREATE TABLE "waiting_pushes" (
+	"ref" bigint NOT NULL,
+	"session_id" uuid NOT NULL,
+	"parcel" uuid NOT NULL,
+	"day" text NOT NULL,
+	"reason" text NOT NULL,
+	"title" text NOT NULL,
+	"text" text NOT NULL,
+	CONSTRAINT "waiting_pushes_ref_session_id_pk" PRIMARY KEY("ref","session_id")
 );
 --> statement-breakpoint
 CREATE TABLE "edit_log" (
@@ -196,6 +220,43 @@ CREATE TABLE "places" (
 	"doors" json NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "deleted_trips" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	CONSTRAINT "deleted_trips_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "saved_journeys" (
+	"ref" bigint PRIMARY KEY NOT NULL,
+	"query" json NOT NULL,
+	"journey" json NOT NULL,
+	"original" json
+);
+--> statement-breakpoint
+CREATE TABLE "saved_trips" (
+	"ref" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "saved_trips_ref_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at_ms" bigint NOT NULL,
+	"revision" integer NOT NULL,
+	"notify" boolean NOT NULL,
+	"threshold_min" smallint NOT NULL,
+	"repetition" json NOT NULL,
+	"day" text NOT NULL,
+	"from_day" text NOT NULL,
+	"familiar_mark" text NOT NULL,
+	"outline_key" text NOT NULL,
+	"record_key" text NOT NULL,
+	"walk_before_ms" bigint NOT NULL,
+	"walk_after_ms" bigint NOT NULL,
+	"arrival_ms" bigint NOT NULL,
+	"expires_at_ms" bigint,
+	"due_at_ms" bigint,
+	"plan_version" text NOT NULL,
+	"checked_at_ms" bigint,
+	CONSTRAINT "saved_trips_user_id_id_unique" UNIQUE("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "street_tiles" (
 	"cell" integer PRIMARY KEY NOT NULL,
 	"names" json NOT NULL,
@@ -205,10 +266,18 @@ CREATE TABLE "street_tiles" (
 --> statement-breakpoint
 ALTER TABLE "known_installs" ADD CONSTRAINT "known_installs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_records" ADD CONSTRAINT "push_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "waiting_pushes" ADD CONSTRAINT "waiting_pushes_ref_saved_trips_ref_fk" FOREIGN KEY ("ref") REFERENCES "public"."saved_trips"("ref") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "waiting_pushes" ADD CONSTRAINT "waiting_pushes_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feedback_senders" ADD CONSTRAINT "feedback_senders_feedback_id_feedback_id_fk" FOREIGN KEY ("feedback_id") REFERENCES "public"."feedback"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feedback_senders" ADD CONSTRAINT "feedback_senders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "timetable_chunks" ADD CONSTRAINT "timetable_chunks_hash_timetable_files_hash_fk" FOREIGN KEY ("hash") REFERENCES "public"."timetable_files"("hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deleted_trips" ADD CONSTRAINT "deleted_trips_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_journeys" ADD CONSTRAINT "saved_journeys_ref_saved_trips_ref_fk" FOREIGN KEY ("ref") REFERENCES "public"."saved_trips"("ref") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_trips" ADD CONSTRAINT "saved_trips_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "waiting_pushes_session_id_index" ON "waiting_pushes" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "waiting_pushes_parcel_index" ON "waiting_pushes" USING btree ("parcel");--> statement-breakpoint
 CREATE INDEX "edit_log_record_id_index" ON "edit_log" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "edit_log_subject_id_index" ON "edit_log" USING btree ("subject","id");--> statement-breakpoint
 CREATE INDEX "edit_log_station_ids_index" ON "edit_log" USING gin ("station_ids");--> statement-breakpoint
@@ -223,4 +292,5 @@ CREATE INDEX "feedback_words_index" ON "feedback" USING gin ("words");--> statem
 CREATE INDEX "feedback_senders_user_id_index" ON "feedback_senders" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "feedback_senders_reply_to_index" ON "feedback_senders" USING btree ("reply_to");--> statement-breakpoint
 CREATE INDEX "places_family_index" ON "places" USING btree ("family");--> statement-breakpoint
-CREATE INDEX "places_keys_index" ON "places" USING gin ("keys");
+CREATE INDEX "places_keys_index" ON "places" USING gin ("keys");--> statement-breakpoint
+CREATE INDEX "saved_trips_due_at_ms_outline_key_ref_index" ON "saved_trips" USING btree ("due_at_ms","outline_key","ref") WHERE "saved_trips"."due_at_ms" is not null;
