@@ -12,6 +12,8 @@ const DECISIVE = ['calendar.txt', 'calendar_dates.txt', 'frequencies.txt', 'tran
 const DISPENSABLE = ['translations.txt', 'stop_time_overrides.txt', 'feed_info.txt', 'attributions.txt'];
 const SURPLUS = 'this row has more values than the header has columns. A value with a comma needs quotes.';
 const SMALL_TABLE_BYTES = 16 * 2 ** 20;
+/** The rows of a small piece die young, which costs the garbage collector next to nothing. */
+const PIECE_BYTES = 16 * 1024;
 
 /** Many tools write headers that disagree in small ways. The checksum is what proves a table whole. */
 const ZIP_OPTIONS = { strictness: 'tolerant', checkSignature: true, useWebWorkers: false } as const;
@@ -89,7 +91,9 @@ export class Archive {
     );
     const decoder = new StringDecoder('utf8');
     const write = (bytes: Uint8Array) => {
-      csv.write(decoder.write(bytes));
+      for (let from = 0; from < bytes.length; from += PIECE_BYTES) {
+        csv.write(decoder.write(bytes.subarray(from, from + PIECE_BYTES)));
+      }
       this.onProgress?.((this.#readBytes += bytes.length) / this.totalBytes);
     };
     try {

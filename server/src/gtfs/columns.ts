@@ -42,14 +42,18 @@ export interface Grouping {
 /** Groups rows by their key, each group in rising `order`. Rows with a negative key are left out. */
 export function groupRows(keys: Int32Array, keyCount: number, order?: Int32Array): Grouping {
   const first = new Int32Array(keyCount + 1);
-  for (const key of keys) if (key >= 0) first[key + 1]++;
+  for (let row = keys.length - 1; row >= 0; row--) if (keys[row] >= 0) first[keys[row] + 1]++;
   for (let key = 0; key < keyCount; key++) first[key + 1] += first[key];
 
   const grouping = { first, rows: new Int32Array(first[keyCount]) };
   const next = first.slice();
   for (let row = 0; row < keys.length; row++) if (keys[row] >= 0) grouping.rows[next[keys[row]]++] = row;
-  if (order)
-    for (let key = 0; key < keyCount; key++) rowsOf(grouping, key).sort((a, b) => order[a] - order[b]);
+  if (!order) return grouping;
+  for (let key = 0; key < keyCount; key++) {
+    const rows = rowsOf(grouping, key);
+    if (rows.some((row, at) => at > 0 && order[row] < order[rows[at - 1]]))
+      rows.sort((a, b) => order[a] - order[b]);
+  }
   return grouping;
 }
 

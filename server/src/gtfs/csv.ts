@@ -24,8 +24,6 @@ const DELIMITER = /[,;\t|]/;
 const MOST_LINES_ABOVE_HEADER = 20;
 const LONGEST_QUOTED_VALUE = 10_000;
 
-const countLineEnds = (text: string) => text.split('\n').length - 1;
-
 function hasValue(cells: string[], from: number): boolean {
   for (let index = from; index < cells.length; index++) if (cells[index].trim()) return true;
   return false;
@@ -35,7 +33,7 @@ function hasValue(cells: string[], from: number): boolean {
 export class CsvReader<Column extends string> {
   #unread = '';
   #line = 1;
-  #delimiter = ',';
+  readonly #dialect = { delimiter: ',', newline: '\n' as const, fastMode: false };
   #width = 0;
   #cells: string[] = [];
   #row?: Row<Column>;
@@ -66,58 +64,69 @@ export class CsvReader<Column extends string> {
     if (!this.#row && this.#hasText) this.#refuseHeader();
   }
 
-  #parse(text: string) {
-    return Papa.parse<string[]>(text, { delimiter: this.#delimiter, newline: '\n', fastMode: false });
-  }
-
   #readWholeLines(atEnd: boolean): void {
     const row = (this.#row ??= this.#findHeader());
-    const end = this.#unread.lastIndexOf('\n');
-    if (!row || end < 0) return;
-
-    const text = this.#unread.slice(0, end);
-    const { data, errors } = this.#parse(text);
-    const [{ code, index = 0 } = {} as Partial<Papa.ParseError>] = errors;
-    if (!atEnd && code === 'MissingQuotes' && end - index < LONGEST_QUOTED_VALUE) return;
-    this.#unread = this.#unread.slice(end + 1);
-
-    const undecoded = text.indexOf('\uFFFD');
-    if (undecoded >= 0) {
-      const line = this.#line + countLineEnds(text.slice(0, undecoded));
-      this.problems.add(this.table.file, line, 'this text is not UTF-8. Save the file as UTF-8.');
-    }
-
-    // A stray quote would swallow the rows after it, so near one each line is read by itself.
-    const records =
-      errors.length > 0 || text === '' ? text.split('\n').map((line) => this.#cellsOf(line)) : data;
-    const maySpanLines = text.includes('"');
-    for (this.#cells of records) {
-      const fault =
-        hasValue(this.#cells, 0) && this.visit(row, this.#line, hasValue(this.#cells, this.#width));
-      if (fault) this.problems.add(this.table.file, this.#line, fault);
+    if (!row) return;
+    for (let error; (error = this.#readSoundRows(row));) {
+      if (error.code === 'MissingQuotes' && !atEnd && this.#unread.length < LONGEST_QUOTED_VALUE) return;
+      // A stray quote would swallow the rows after it, so its line is read by itself.
+      this.#visitRow(row, this.#cellsOf(this.#takeLine() ?? ''));
       this.#line++;
-      if (!maySpanLines) continue;
-      for (const cell of this.#cells) if (cell.includes('\n')) this.#line += countLineEnds(cell);
     }
+  }
+
+  /** Reads up to the first row whose quotes are wrong, and gives that error. */
+  #readSoundRows(row: Row<Column>): Papa.ParseError | undefined {
+    // Papa would drop a leading byte-order mark without counting it.
+    const unread = this.#unread.replace(/^\uFEFF+/, '');
+    const text = unread.slice(0, unread.lastIndexOf('\n') + 1);
+    const undecoded = text.indexOf('\uFFFD');
+    let read = 0;
+    let error: Papa.ParseError | undefined;
+    Papa.parse<string[]>(text, {
+      ...this.#dialect,
+      step: ({ data, errors, meta: { cursor } }, parser) => {
+        if ((error = errors.at(0))) return parser.abort();
+        if (undecoded >= read && undecoded < cursor) {
+          this.problems.add(this.table.file, this.#line, 'this text is not UTF-8. Save the file as UTF-8.');
+        }
+        this.#visitRow(row, data);
+        for (; read < cursor; this.#line++) read = text.indexOf('\n', read) + 1;
+      },
+    });
+    this.#unread = unread.slice(read);
+    return error;
+  }
+
+  #visitRow(row: Row<Column>, cells: string[]): void {
+    this.#cells = cells;
+    const fault = hasValue(cells, 0) && this.visit(row, this.#line, hasValue(cells, this.#width));
+    if (fault) this.problems.add(this.table.file, this.#line, fault);
+  }
+
+  #takeLine(): string | undefined {
+    const end = this.#unread.indexOf('\n');
+    if (end < 0) return undefined;
+    const line = this.#unread.slice(0, end);
+    this.#unread = this.#unread.slice(end + 1);
+    return line;
   }
 
   #cellsOf(line: string): string[] {
-    const { data, errors } = this.#parse(line);
+    const { data, errors } = Papa.parse<string[]>(line, this.#dialect);
     const isUnclosed = errors.some(({ code }) => code === 'MissingQuotes');
-    return isUnclosed ? line.replaceAll('"', '').split(this.#delimiter) : (data[0] ?? []);
+    return isUnclosed ? line.replaceAll('"', '').split(this.#dialect.delimiter) : (data[0] ?? []);
   }
 
   /** Passes over what a spreadsheet may put above the header. */
   #findHeader(): Row<Column> | undefined {
     const { file, needs, may = [], columnOf = (name) => name } = this.table;
-    for (let end; (end = this.#unread.indexOf('\n')) >= 0;) {
-      const line = this.#unread.slice(0, end);
-      this.#unread = this.#unread.slice(end + 1);
+    for (let line; (line = this.#takeLine()) !== undefined;) {
       if (line.includes('\0')) throw new FeedError(`${file} is not UTF-8 text. Save it as UTF-8.`);
       if (this.#line++ > MOST_LINES_ABOVE_HEADER) this.#refuseHeader();
       this.#hasText ||= line.trim() !== '';
 
-      this.#delimiter = DELIMITER.exec(line.trim())?.[0] ?? ',';
+      this.#dialect.delimiter = DELIMITER.exec(line.trim())?.[0] ?? ',';
       const names = this.#cellsOf(line).map((name) =>
         columnOf(name.replaceAll('"', '').trim().toLowerCase()),
       );

@@ -1,7 +1,7 @@
 import type { Archive } from './archive';
 import { bisect } from './columns';
 import { FeedError, quoted } from './problems';
-import { parseDate } from './values';
+import { parseDate, parsingOnce } from './values';
 
 /** Both ends included, in days since 1970. */
 export interface Period {
@@ -78,11 +78,12 @@ export async function readServices(archive: Archive, wanted: Set<string>): Promi
     },
   );
 
+  const dayOf = parsingOnce(parseDate);
   await archive.read(
     { file: 'calendar_dates.txt', needs: ['service_id', 'date', 'exception_type'] },
     ({ service_id: id, date, exception_type }) => {
       if (!wanted.has(id)) return;
-      const day = parseDate(date);
+      const day = dayOf(date);
       const type = Number(exception_type);
       if (!(day >= 0 && day <= LATEST_DAY)) return notADate(date);
       if (type !== 1 && type !== 2)

@@ -5,7 +5,7 @@ import { FEED_LIMITS } from './limits';
 import { FeedError, quoted } from './problems';
 import type { Stop } from './stops';
 import type { Trip, Trips } from './trips';
-import { DAY_SECONDS, isTrainNumber, parseCount, parseTime } from './values';
+import { DAY_SECONDS, isTrainNumber, parseCount, parseTime, parsingOnce } from './values';
 
 const FILE = 'stop_times.txt';
 
@@ -15,16 +15,6 @@ export function checkCallCount(count: number): void {
   throw new FeedError(
     `The timetable is over the limit of ${limit} stop times. Keep less with GTFS_AGENCIES.`,
   );
-}
-
-/** A feed has few distinct times in its millions of rows, so each is parsed once. */
-function timeReader() {
-  const known = new Map([['', BLANK]]);
-  return (text: string) => {
-    let time = known.get(text);
-    if (time === undefined && (time = parseTime(text)) >= 0) known.set(text, time);
-    return time;
-  };
 }
 
 /** The rows of the kept trips as columns, in the file's order, which may be any. */
@@ -41,7 +31,7 @@ async function readRows(archive: Archive, trips: Trips, stops: Map<string, Stop>
     sequence: new IntList(),
     headsign: new IntList(),
   };
-  const timeOf = timeReader();
+  const timeOf = parsingOnce((text) => (text === '' ? BLANK : parseTime(text)));
   let id: string | undefined;
   let trip: Trip | undefined;
   let owner = 0;

@@ -25,6 +25,16 @@ export function parseDate(text: string): number {
   return date.getUTCMonth() === month ? date.getTime() / DAY_MS : NaN;
 }
 
+/** A feed has few distinct times and dates in its millions of rows, so each valid one is parsed once. */
+export function parsingOnce(parse: (text: string) => number): typeof parse {
+  const known = new Map<string, number>();
+  return (text) => {
+    let value = known.get(text);
+    if (value === undefined && !Number.isNaN((value = parse(text)))) known.set(text, value);
+    return value;
+  };
+}
+
 /** A whole number from 0 that fits 32 bits, or NaN. */
 export function parseCount(text: string): number {
   const value = Number(text);

@@ -2,86 +2,17 @@ import { isRide, type Leg, type Ride } from '@perron/domain/journey';
 import { ridesOf } from '@perron/domain/journey-state';
 import type { Place } from '@perron/domain/place';
 import { stationPlace } from '@perron/domain/station';
-import { toInstant, toMs } from '@perron/domain/time';
+import { toInstant } from '@perron/domain/time';
 import { covers } from '../gtfs/services';
 import type { RunSpan } from '../live/snapshot';
-import { dayOf, dayOrigin, runsOn, serviceDaysOverlapping } from '../timetable/calendar';
-import { routeName, routeNameOf } from '../timetable/labels';
-import { callsAt, findStation, placeOfStop } from '../timetable/lookup';
-import { onwardRuns } from '../timetable/through-runs';
-import { ALIGHTS, BOARDS, type Timetable } from '../timetable/timetable';
+import { dayOf, dayOrigin } from '../timetable/calendar';
+import { placeOfStop } from '../timetable/lookup';
+import type { Timetable } from '../timetable/timetable';
+import { findTrain } from './find-train';
 
 export type RideMatch = { state: 'found'; span: RunSpan } | { state: 'gone' } | { state: 'unknown' };
 
-/** One train from boarding to alighting: a span for each trip that the feed cuts it into. */
-interface Candidate {
-  spans: RunSpan[];
-  /** How far its two times lie from those sought. */
-  offSeconds: number;
-}
-
-const TOLERANCE_SECONDS = 10 * 60;
-/** A ring line never ends, and a request may name an arrival years away. */
-const MOST_JOINS_FOLLOWED = 500;
-
 const callOf = (plan: Timetable, trip: number, position: number) => plan.trips.firstCall[trip] + position;
-
-function trainsNear(plan: Timetable, ride: Ride): Candidate[] {
-  const { calls, stops, trips } = plan;
-  const [origin, target] = [ride.fromPlace, ride.toPlace].map(({ stationId }) =>
-    findStation(plan, stationId ?? ''),
-  );
-  if (origin === undefined || target === undefined) return [];
-  const [leaves, arrives] = [toMs(ride.plannedDep) / 1000, toMs(ride.plannedArr) / 1000];
-  const candidates: Candidate[] = [];
-  let joinsLeft = MOST_JOINS_FOLLOWED;
-
-  function rideOn(before: RunSpan[], trip: number, day: number, from: number, offSeconds: number): void {
-    const sought = arrives - dayOrigin(plan, day);
-    let to = from;
-    for (let call = callOf(plan, trip, from) + 1; call < trips.firstCall[trip + 1]; call++) {
-      to++;
-      const late = calls.arrival[call] - sought;
-      if (late > TOLERANCE_SECONDS) return;
-      if (
-        late < -TOLERANCE_SECONDS ||
-        stops.station[calls.stop[call]] !== target ||
-        !(calls.flags[call] & ALIGHTS)
-      )
-        continue;
-      candidates.push({
-        spans: [...before, { trip, day, from, to }],
-        offSeconds: offSeconds + Math.abs(late),
-      });
-    }
-    if (joinsLeft-- <= 0) return;
-    for (const next of onwardRuns(plan, trip, day)) {
-      rideOn([...before, { trip, day, from, to }], next.trip, next.day, 0, offSeconds);
-    }
-  }
-
-  for (const day of serviceDaysOverlapping(plan, leaves - TOLERANCE_SECONDS, leaves + TOLERANCE_SECONDS)) {
-    const time = leaves - dayOrigin(plan, day);
-    for (const call of callsAt(plan, origin, time - TOLERANCE_SECONDS, time + TOLERANCE_SECONDS)) {
-      const trip = calls.trip[call];
-      if (!(calls.flags[call] & BOARDS) || call === trips.firstCall[trip + 1] - 1 || !runsOn(plan, trip, day))
-        continue;
-      rideOn([], trip, day, call - trips.firstCall[trip], Math.abs(calls.departure[call] - time));
-    }
-  }
-  return candidates;
-}
-
-/** The nearest in time. The train number breaks a tie, then the type, and then the trip id. */
-function findTrain(plan: Timetable, ride: Ride): RunSpan[] | undefined {
-  const likeness = ({ spans: [{ trip }] }: Candidate) =>
-    4 * Number(routeName(ride.trainType, plan.texts[plan.trips.number[trip]]) === ride.routeName) +
-    2 * Number(routeNameOf(plan, trip) === ride.routeName) +
-    Number(plan.trips.ids[trip] === ride.tripId);
-  return trainsNear(plan, ride)
-    .sort((a, b) => a.offSeconds - b.offSeconds || likeness(b) - likeness(a))
-    .at(0)?.spans;
-}
 
 const isStopBetween = (plan: Timetable, before: RunSpan, after: RunSpan) =>
   (plan.calls.flags[callOf(plan, before.trip, before.to)] | plan.calls.flags[callOf(plan, after.trip, 0)]) !==

@@ -51,14 +51,10 @@ export function callsAt(plan: Timetable, station: number, fromTime = 0, untilTim
 
 /** The stop, and so the platform, that the timetable gives a call on that service day. */
 export function plannedStop(plan: Timetable, call: number, day: number): number {
-  const overrides = plan.platformOverrides;
-  const count = overrides.call.length;
-  for (
-    let at = bisect(count, (index) => overrides.call[index] < call);
-    at < count && overrides.call[at] === call;
-    at++
-  ) {
-    if (serviceRunsOn(plan.services[overrides.service[at]], day)) return overrides.stop[at];
+  const { first, service, stop } = plan.platformOverrides;
+  if (first.length === 0) return plan.calls.stop[call];
+  for (let at = first[call]; at < first[call + 1]; at++) {
+    if (serviceRunsOn(plan.services[service[at]], day)) return stop[at];
   }
   return plan.calls.stop[call];
 }

@@ -133,8 +133,8 @@ export interface Timetable {
 
   /** By station, in order of departure, without trains that pass through. */
   stationCalls: Grouping;
-  /** The stop that a call uses on the days of a service, in the order of the calls. */
-  platformOverrides: { call: Int32Array; service: Int32Array; stop: Int32Array };
+  /** The stops that a call uses on the days of a service, from `first[call]` on. All empty if there are none. */
+  platformOverrides: { first: Int32Array; service: Int32Array; stop: Int32Array };
 
   /** By station. */
   neighbours: Neighbour[][];
