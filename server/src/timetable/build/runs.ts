@@ -68,7 +68,10 @@ function copyPlatformOverrides(
     }
   });
   return {
-    call: copied.call.filled.slice(),
+    first:
+      copied.call.length > 0
+        ? groupRows(copied.call.filled, firstCall[entries.length]).first
+        : new Int32Array(),
     service: copied.service.filled.slice(),
     stop: copied.stop.filled.slice(),
   };
