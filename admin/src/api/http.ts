@@ -38,5 +38,5 @@ export async function send(path: string, { method = 'GET', query = {}, body }: C
 
 export async function ask<Answer>(path: string, call?: Call): Promise<Answer> {
   const response = await send(path, call);
-  return response.status === 204 ? (undefined as Answer) : response.json();
+  return response.headers.has('Content-Type') ? response.json() : (undefined as Answer);
 }
