@@ -1,6 +1,9 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useFonts } from 'expo-font';
 import { hideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import { secretStorage } from './account/secret-storage';
+import { createTraveller } from './account/traveller';
 import { createApi } from './api/client';
 import { readInstallId } from './api/install-id';
 import { fonts } from './fonts';
@@ -11,19 +14,21 @@ import { createQueryClient } from './query/query-client';
 import { useServices, type Services } from './services';
 import { storeOpener } from './storage/use-store';
 
-function createParts({ backend, crashes }: Services) {
+function createParts({ backend, clock, crashes }: Services) {
   let installId: Promise<string> | undefined;
+  const api = createApi(backend, {
+    installId: () => (installId ??= readInstallId()),
+    language: () => i18n.language,
+  });
   return {
-    api: createApi(backend, {
-      installId: () => (installId ??= readInstallId()),
-      language: () => i18n.language,
-    }),
+    api,
+    traveller: createTraveller(api, clock, AsyncStorage, secretStorage),
     queryClient: createQueryClient(crashes),
     openStore: storeOpener(),
   };
 }
 
-/** Builds what the screens share, and holds the splash screen until fonts and kept answers are read. */
+/** Builds what the screens share, and holds the splash screen until fonts and stored data are read. */
 export function useStartUp() {
   const services = useServices();
   const [parts] = useState(() => createParts(services));
@@ -34,7 +39,8 @@ export function useStartUp() {
   useSystemLanguage();
   useEffect(() => followDevice(), []);
   useEffect(() => {
-    void Promise.all([keepQueries(parts.queryClient), readConnection()]).then(() => setRestored(true));
+    const reads = [keepQueries(parts.queryClient), parts.traveller.load(), readConnection()];
+    void Promise.all(reads).then(() => setRestored(true));
   }, [parts]);
   useEffect(() => {
     if (ready) void hideAsync();

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OnTheWayCard } from '../../components/on-the-way/OnTheWayCard';
 import { EndFields } from '../../components/planner/EndFields';
 import { OptionsChip } from '../../components/planner/OptionsChip';
 import { OptionsSheet } from '../../components/planner/OptionsSheet';
@@ -24,6 +25,7 @@ export default function PlannerScreen() {
       title={t('planner.title')}
       actions={<IconButton icon="tune-variant" label={t('planner.options.title')} onPress={openOptions} />}
     >
+      <OnTheWayCard />
       <EndFields search={search} faults={faults} onChange={change} />
       <WhenField search={search} fault={faults.when} onChange={change} />
       {hasOptions(options) && (

@@ -1,5 +1,6 @@
 import type { Journey } from '@perron/domain/journey';
 import { journeyDelayMin } from '@perron/domain/journey-state';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { JourneyWords } from '../../lib/journey/journey-words';
@@ -12,10 +13,12 @@ interface Props {
   journey: Journey;
   countdown: Countdown;
   words: JourneyWords;
+  /** In place of the journey's outlook. */
+  tag?: ReactNode;
 }
 
 /** When it leaves and arrives, whether anything changed, and how long it takes. */
-export function JourneySummary({ journey, countdown, words }: Props) {
+export function JourneySummary({ journey, countdown, words, tag }: Props) {
   const [start, end] = outerStops(journey);
   const day = words.day(journey);
   const time = (stop: Stop) => <LiveTime {...stop} timeZone={words.zone(stop)} sinceDay={day} />;
@@ -32,9 +35,7 @@ export function JourneySummary({ journey, countdown, words }: Props) {
           –
         </Text>
         {time(end)}
-        <View style={styles.outlook}>
-          <OutlookTag journey={journey} />
-        </View>
+        <View style={styles.outlook}>{tag ?? <OutlookTag journey={journey} />}</View>
       </Row>
       <Text variant="small" color="muted">
         {facts.filter(Boolean).join(' · ')}

@@ -7,7 +7,9 @@ import { openResults } from '../../lib/planner/links';
 import type { Params } from '../../lib/planner/query-params';
 import { useRouteTitle } from '../../lib/planner/use-route-title';
 import { useServices } from '../../lib/services';
+import { SaveTripButton } from '../saved/SaveTripButton';
 import { BlankState, FreshnessNotice, Loaded, Screen } from '../ui';
+import { WayOut } from '../way-out/WayOut';
 import { JourneyScreen } from './JourneyScreen';
 import { JourneySkeleton } from './JourneySkeleton';
 
@@ -23,7 +25,13 @@ export function LinkedJourney({ query, params }: { query: JourneyQuery; params: 
       <JourneyScreen
         {...open}
         onRefresh={linked.refetch}
-        notices={<FreshnessNotice query={linked} updatedAt={open.journey.fetchedAt} live={live} />}
+        notices={
+          <>
+            <FreshnessNotice query={linked} updatedAt={open.journey.fetchedAt} live={live} />
+            <WayOut {...open} />
+          </>
+        }
+        action={<SaveTripButton {...open} />}
       />
     );
   }

@@ -8,7 +8,7 @@ import { Row } from '../ui';
 import { PickerButton } from './PickerButton';
 import type { WallTimePickerProps } from './wall-time-picker-props';
 
-export function WallTimePicker({ value, zone, firstDay, lastDay, onChange }: WallTimePickerProps) {
+export function WallTimePicker({ value, zone, firstDay, lastDay, dateOnly, onChange }: WallTimePickerProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const dateAt = (day: string, time: string) => new Date(localMoment(day, time, zone));
@@ -24,7 +24,7 @@ export function WallTimePicker({ value, zone, firstDay, lastDay, onChange }: Wal
     return (
       <DateTimePicker
         {...picker}
-        mode="datetime"
+        mode={dateOnly ? 'date' : 'datetime'}
         display="spinner"
         locale={t('planner.when.localeWith24Hours')}
         style={styles.wheels}
@@ -41,12 +41,14 @@ export function WallTimePicker({ value, zone, firstDay, lastDay, onChange }: Wal
         value={format.date(value.day)}
         onPress={() => open('date')}
       />
-      <PickerButton
-        icon="clock-outline"
-        label={t('planner.when.time')}
-        value={value.time}
-        onPress={() => open('time')}
-      />
+      {!dateOnly && (
+        <PickerButton
+          icon="clock-outline"
+          label={t('planner.when.time')}
+          value={value.time}
+          onPress={() => open('time')}
+        />
+      )}
     </Row>
   );
 }

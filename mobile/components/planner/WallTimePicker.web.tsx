@@ -4,7 +4,7 @@ import { radius, size, space, typography, useColors, useScheme } from '../../lib
 import { Row, Text } from '../ui';
 import type { WallTimePickerProps } from './wall-time-picker-props';
 
-export function WallTimePicker({ value, firstDay, lastDay, onChange }: WallTimePickerProps) {
+export function WallTimePicker({ value, firstDay, lastDay, dateOnly, onChange }: WallTimePickerProps) {
   const { t } = useTranslation();
   return (
     <Row>
@@ -16,12 +16,14 @@ export function WallTimePicker({ value, firstDay, lastDay, onChange }: WallTimeP
         value={value.day}
         onChange={({ target }) => onChange({ ...value, day: target.value })}
       />
-      <Field
-        label={t('planner.when.time')}
-        type="time"
-        value={value.time}
-        onChange={({ target }) => onChange({ ...value, time: target.value })}
-      />
+      {!dateOnly && (
+        <Field
+          label={t('planner.when.time')}
+          type="time"
+          value={value.time}
+          onChange={({ target }) => onChange({ ...value, time: target.value })}
+        />
+      )}
     </Row>
   );
 }

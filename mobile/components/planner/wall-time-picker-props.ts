@@ -5,5 +5,7 @@ export interface WallTimePickerProps {
   zone: string;
   firstDay: string;
   lastDay: string;
+  /** Leaves the time as it is. */
+  dateOnly?: boolean;
   onChange(value: WallTime): void;
 }

@@ -9,7 +9,8 @@ import { useStations } from '../../lib/stations/use-stations';
 import { space } from '../../lib/theme';
 import { AccessTag } from '../journey/AccessTag';
 import { JourneySummary } from '../journey/JourneySummary';
-import { Icon, PlatformSign, Row, TappableCard, Text } from '../ui';
+import { PlatformSign, Row, TappableCard } from '../ui';
+import { RemarkLines } from './RemarkLines';
 import { remarksOn } from './remarks';
 import { StageStrip } from './StageStrip';
 
@@ -49,19 +50,11 @@ export function JourneyCard({ journey, disruptions, needs, countdown, words, onP
           ))}
         </Row>
       )}
-      {remarks.map(({ text, icon, tone }, position) => (
-        <View key={position} style={styles.line}>
-          <Icon name={icon} color={tone} size="medium" />
-          <Text variant="small" color={tone} style={styles.words}>
-            {text}
-          </Text>
-        </View>
-      ))}
+      <RemarkLines remarks={remarks} />
     </TappableCard>
   );
 }
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
-  words: { flex: 1 },
 });

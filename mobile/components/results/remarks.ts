@@ -7,7 +7,7 @@ import type { Tone } from '../../lib/theme';
 import { CHANGE_LOOKS } from '../journey/ChangeRow';
 import type { IconName } from '../ui';
 
-interface Remark {
+export interface Remark {
   text: string;
   icon: IconName;
   tone: Tone;

@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { TravellerContext } from '../../lib/account/traveller';
 import { ApiContext } from '../../lib/api/use-api';
 import { StationsProvider } from '../../lib/stations/use-stations';
 import { StoresContext } from '../../lib/storage/use-store';
@@ -9,18 +10,20 @@ import { SnackbarHost } from './SnackbarHost';
 import { Themed } from './Themed';
 
 export function AppProviders({ children }: PropsWithChildren) {
-  const { ready, api, queryClient, openStore } = useStartUp();
+  const { ready, api, queryClient, openStore, traveller } = useStartUp();
   return (
     <Themed>
       {ready && (
         <ApiContext value={api}>
           <QueryClientProvider client={queryClient}>
             <StoresContext value={openStore}>
-              <StationsProvider>
-                <GestureHandlerRootView>
-                  <SnackbarHost>{children}</SnackbarHost>
-                </GestureHandlerRootView>
-              </StationsProvider>
+              <TravellerContext value={traveller}>
+                <StationsProvider>
+                  <GestureHandlerRootView>
+                    <SnackbarHost>{children}</SnackbarHost>
+                  </GestureHandlerRootView>
+                </StationsProvider>
+              </TravellerContext>
             </StoresContext>
           </QueryClientProvider>
         </ApiContext>

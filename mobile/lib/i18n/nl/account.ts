@@ -1,4 +1,89 @@
 import type en from '../en/account';
 import type { Wording } from '../wording';
 
-export default {} satisfies Wording<typeof en>;
+export default {
+  signedInAs: 'Ingelogd als',
+  forAlerts: {
+    title: 'Weet het voor je vertrekt',
+    text: 'Log in, dan houdt Perron je bewaarde reizen in de gaten. Bij vertraging of uitval hoor je welke trein je wel kunt nemen.',
+  },
+  forSync: {
+    title: 'Neem je reizen mee',
+    text: 'Log in om op al je apparaten dezelfde bewaarde reizen te hebben.',
+  },
+  lapsed: {
+    title: 'Je bent uitgelogd',
+    text: 'Je bewaarde reizen staan nog op dit apparaat. Log opnieuw in om verder te gaan waar je was.',
+  },
+  none: {
+    title: 'Geen account nodig',
+    text: 'Je bewaarde reizen en favorieten staan op dit apparaat.',
+  },
+  offline: 'Offline · Je account wijzigen kan alleen met verbinding.',
+  needsConnection: 'Kan alleen met verbinding',
+  feedback: 'Feedback',
+  about: 'Over Perron',
+  signOut: 'Uitloggen',
+  signedOut: 'Uitgelogd. Je bewaarde reizen blijven op dit apparaat.',
+  signedOutOffline: 'Hier uitgelogd. De server hoort het zodra je Perron weer online gebruikt.',
+  alerts: {
+    title: 'Meldingen',
+    all: 'Reismeldingen',
+    allDetail: 'Vertraging, uitval en spoorwijzigingen',
+    evening: 'De avond ervoor',
+    eveningDetail: 'Alleen als werk of een nieuwe dienstregeling je reis van morgen raakt',
+    threshold: 'Drempel voor vertraging',
+    thresholdDetail: 'Meld vanaf {{minutes}} min vertraging',
+    notAllowed: 'Dit apparaat staat meldingen van Perron niet toe.',
+    notSaved: 'Die wijziging is niet opgeslagen',
+  },
+  signIn: {
+    title: 'Inloggen',
+    intro:
+      'Geen wachtwoord nodig: je krijgt een code van zes cijfers. Ben je nieuw, dan maak je zo je account.',
+    method: 'Stuur de code per',
+    email: {
+      method: 'E-mail',
+      label: 'E-mailadres',
+      hint: 'Alleen gebruikt om in te loggen.',
+      malformed: 'Vul een adres in zoals naam@example.com',
+      refused: 'We kunnen niet mailen naar dit adres. Controleer het of gebruik een ander.',
+      change: 'Ander adres',
+    },
+    phone: {
+      method: 'Sms',
+      label: 'Mobiel nummer',
+      hint: 'Begin met + en de landcode.',
+      malformed: 'Vul het hele nummer in, met + en de landcode',
+      refused: 'We kunnen geen sms sturen naar dit nummer. Controleer het of gebruik een ander.',
+      change: 'Ander nummer',
+    },
+    send: 'Stuur code',
+    sent: 'We hebben een code gestuurd naar {{address}}. Die is 10 minuten geldig.',
+    code: 'Code van zes cijfers',
+    incomplete: 'De code heeft zes cijfers',
+    resend: 'Stuur nieuwe code',
+    resent: 'Er is een nieuwe code onderweg.',
+    offline: 'Je bent offline. Inloggen kan alleen met verbinding.',
+    done: 'Je bent ingelogd.',
+    failure: {
+      wrong_code: 'Die code klopt niet of is verlopen. Controleer hem of vraag een nieuwe aan.',
+      too_many_codes: 'Er zijn te veel codes aangevraagd. Probeer het later opnieuw.',
+      sign_in_method_off: 'Op deze manier inloggen kan niet.',
+    },
+  },
+  deletion: {
+    open: 'Account verwijderen',
+    title: 'Account verwijderen?',
+    intro: 'Dit kun je niet ongedaan maken. De server vergeet:',
+    trips: 'Je bewaarde reizen',
+    devices: 'Je adres en je apparaten, dus alle meldingen stoppen',
+    feedback: 'Welke feedback van jou kwam',
+    wipe: 'Ook dit apparaat wissen',
+    wipeOff: 'Bewaarde reizen, favorieten en recente zoekopdrachten blijven op dit apparaat.',
+    wipeOn: 'Bewaarde reizen, favorieten en recente zoekopdrachten worden ook hier gewist.',
+    confirm: 'Verwijder mijn account',
+    done: 'Je account is verwijderd. Je reizen blijven op dit apparaat.',
+    doneAndWiped: 'Je account is verwijderd en dit apparaat is gewist.',
+  },
+} satisfies Wording<typeof en>;

@@ -1,0 +1,4 @@
+// Jest has no gestures. The browser tests swipe.
+export default function Swipeable({ children }) {
+  return children;
+}

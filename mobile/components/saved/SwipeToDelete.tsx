@@ -1,0 +1,46 @@
+import { useState, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { radius, size, space, themedStyles } from '../../lib/theme';
+import { Icon, Text } from '../ui';
+
+export function SwipeToDelete({ onDelete, children }: PropsWithChildren<{ onDelete(): void }>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [swiping, setSwiping] = useState(false);
+  return (
+    <Swipeable
+      rightThreshold={2 * size.control}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => setSwiping(true)}
+      onSwipeableClose={() => setSwiping(false)}
+      onSwipeableOpen={onDelete}
+      renderRightActions={() => (
+        <View aria-hidden style={styles.beneath}>
+          <Icon name="trash-can-outline" color="critical" />
+          <Text variant="smallLabel" color="critical">
+            {t('saved.swipeDelete')}
+          </Text>
+        </View>
+      )}
+    >
+      {children}
+      {/* Takes the click in which a swipe by mouse ends. */}
+      {swiping && <View style={StyleSheet.absoluteFill} />}
+    </Swipeable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  beneath: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.critical.fill,
+  },
+}));

@@ -1,0 +1,114 @@
+import { ridesOf } from '@perron/domain/journey-state';
+import { localDay } from '@perron/domain/time';
+import { hasArrived } from '@perron/domain/watching';
+import { StyleSheet, View } from 'react-native';
+import { useAccount } from '../../lib/account/traveller';
+import { useOffer } from '../../lib/account/use-offer';
+import { sentence } from '../../lib/format/formatter';
+import { useJourneyWords } from '../../lib/journey/journey-words';
+import { countdownOf } from '../../lib/journey/outlook';
+import { outerStops } from '../../lib/journey/stops';
+import { useRouteTitle } from '../../lib/planner/use-route-title';
+import type { DeviceTrip } from '../../lib/saved/device-trip';
+import { repeatWords, tripStatus, whereKept } from '../../lib/saved/trip-words';
+import { tripZone } from '../../lib/saved/use-saved-trips';
+import { useTripAlerts } from '../../lib/saved/use-trip-alerts';
+import { useStations } from '../../lib/stations/use-stations';
+import { space } from '../../lib/theme';
+import { JourneySummary } from '../journey/JourneySummary';
+import { RemarkLines } from '../results/RemarkLines';
+import { IconButton, PlatformSign, Row, RowsCard, Tag, Tappable, Text } from '../ui';
+import { AlertSwitch } from './AlertSwitch';
+import { tripRemarks } from './trip-remarks';
+
+interface Props {
+  trip: DeviceTrip;
+  nowMs: number;
+  onOpen(): void;
+  onSettings(): void;
+  onDelete(): void;
+}
+
+export function TripCard({ trip, nowMs, onOpen, onSettings, onDelete }: Props) {
+  const { journey } = trip;
+  const words = useJourneyWords();
+  const { t, format } = words;
+  const stations = useStations();
+  const { title, subtitle } = useRouteTitle(trip.query);
+  const alerts = useTripAlerts(trip, nowMs);
+  const userId = useAccount().user?.id;
+  const kept = useOffer().signIn && whereKept(trip, userId);
+
+  const zone = tripZone(journey, stations);
+  const isAhead = !hasArrived(journey, nowMs);
+  const [boarding] = isAhead && journey.status !== 'cancelled' ? ridesOf(journey) : [];
+  const [departure, arrival] = outerStops(journey).map(words.shownTime);
+  const route = t('journey.fromTo', { from: stations.placeName(trip.query.from), to: title });
+  const day = format.day(words.day(journey), zone);
+  const repeats = repeatWords(trip, words);
+  const status = tripStatus(t, trip, nowMs);
+  const remarks = tripRemarks(trip, words, nowMs, localDay(nowMs, zone));
+  const spoken = sentence(
+    route,
+    day,
+    t('journey.spoken.times', { departure, arrival }),
+    status.label,
+    boarding && format.spokenPlatform(boarding),
+    words.transfers(journey),
+    ...remarks.map(({ text }) => text),
+    repeats && t('saved.repeat.spoken', { days: repeats }),
+    kept && t(`saved.kept.${kept}`),
+  );
+
+  return (
+    <RowsCard role="group" aria-label={route}>
+      <View>
+        <Tappable
+          aria-label={spoken}
+          accessibilityActions={[{ name: 'delete', label: t('saved.delete') }]}
+          onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete()}
+          onPress={onOpen}
+          style={styles.trip}
+        >
+          <View style={styles.route}>
+            <Text variant="label">{title}</Text>
+            <Text variant="small" color="muted">
+              {subtitle}
+            </Text>
+          </View>
+          <View style={styles.when}>
+            <Row style={styles.day}>
+              <Text variant="smallLabel">{day}</Text>
+              {repeats && <Tag icon="repeat" label={repeats} />}
+              {kept && <Tag label={t(`saved.kept.${kept}`)} />}
+            </Row>
+            {boarding && <PlatformSign platforms={boarding} />}
+          </View>
+          <JourneySummary
+            journey={journey}
+            countdown={isAhead ? countdownOf(journey, nowMs) : undefined}
+            words={words}
+            tag={<Tag {...status} />}
+          />
+          <RemarkLines remarks={remarks} />
+        </Tappable>
+        <IconButton
+          icon="dots-horizontal"
+          color="muted"
+          label={t('saved.settings.of', { route })}
+          onPress={onSettings}
+          style={styles.settings}
+        />
+      </View>
+      {alerts && <AlertSwitch {...alerts} />}
+    </RowsCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  trip: { gap: space.sm, padding: space.md },
+  route: { paddingRight: space.xl },
+  when: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  day: { flex: 1 },
+  settings: { position: 'absolute', top: space.xs, right: space.sm },
+});

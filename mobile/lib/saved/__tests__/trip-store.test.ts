@@ -1,0 +1,59 @@
+import { memoryServer, testPhone } from './phone';
+
+const keyOf = (id: string) => `perron.saved-trip.v1.${id}`;
+
+test.each([
+  ['cut short', (text) => text.slice(0, 100)],
+  ['of another shape', () => '{"id": 7}'],
+  ['empty', () => ''],
+  ['too large to read back', () => new Error('Row too big to fit into CursorWindow')],
+])('a row that is %s costs no other trip, and is not erased', async (_, damage) => {
+  const phone = await testPhone(memoryServer());
+  const key = keyOf(await phone.save('IC 1'));
+  await phone.save('IC 2');
+  phone.storage.rows.set(key, damage(phone.storage.rows.get(key)));
+
+  await phone.restart();
+  await phone.save('IC 3');
+  await phone.restart();
+  expect(phone.trains()).toEqual(['IC 2', 'IC 3']);
+  expect(phone.store.snapshot().damaged).toBe(true);
+
+  await phone.store.dropUnreadable();
+  await phone.restart();
+  expect(phone.store.snapshot()).toMatchObject({ damaged: false, trips: { length: 2 } });
+});
+
+test('damage to what a refresh brings back does not lose the trip', async () => {
+  const phone = await testPhone(memoryServer());
+  const key = keyOf(await phone.save('IC 1'));
+  phone.storage.rows.set(key, JSON.stringify({ ...phone.trips()[0], disruptions: [7], checkedAt: 'soon' }));
+  await phone.restart();
+  expect(phone.trains()).toEqual(['IC 1']);
+});
+
+test('the account mends a damaged trip', async () => {
+  const phone = await testPhone(memoryServer());
+  await phone.signIn('ada@example.com');
+  const key = keyOf(await phone.save('IC 1'));
+  await phone.sync();
+  phone.storage.rows.set(key, '{');
+  await phone.restart();
+  await phone.sync();
+  expect(phone.store.snapshot()).toMatchObject({ damaged: false, trips: { length: 1 } });
+});
+
+test('full storage keeps what it holds, says so, and takes the rest when there is room again', async () => {
+  const phone = await testPhone(memoryServer());
+  await phone.save('IC 1');
+  phone.storage.full = true;
+  await phone.save('IC 2');
+  expect(phone.store.snapshot()).toMatchObject({ full: true, trips: { length: 2 } });
+  expect(phone.storage.rows.size).toBe(1);
+
+  phone.storage.full = false;
+  await phone.save('IC 3');
+  expect(phone.store.snapshot().full).toBe(false);
+  await phone.restart();
+  expect(phone.trains()).toEqual(['IC 1', 'IC 2', 'IC 3']);
+});
