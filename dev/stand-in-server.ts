@@ -24,7 +24,7 @@ export function createStandInServer(
 ) {
   const settings = readSettings({
     GTFS_URL: feed.timetableUrl,
-    GTFS_RT_URLS: feed.liveUrl,
+    GTFS_RT_URLS: environment.GTFS_URL ? undefined : feed.liveUrl,
     SMS_PREFIXES: '+316',
     ...environment,
   });

@@ -1,5 +1,7 @@
 import type { Mail, Mailer, SmsSender } from '@perron/server/mail/mailer';
 
+export const codeIn = (mail?: Mail) => mail?.text.match(/\b\d{6}\b/)?.[0];
+
 /** Stands in for mail and SMS by keeping what would have been sent. */
 export class Inbox {
   readonly messages: Mail[] = [];
@@ -8,6 +10,6 @@ export class Inbox {
 
   /** The newest sign-in code sent to this address or number. */
   codeFor(recipient: string): string | undefined {
-    return this.messages.findLast(({ to }) => to === recipient)?.text.match(/\b\d{6}\b/)?.[0];
+    return codeIn(this.messages.findLast(({ to }) => to === recipient));
   }
 }
