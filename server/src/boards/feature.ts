@@ -12,14 +12,16 @@ import { findRun } from '../live/find-run';
 import type { Snapshot } from '../live/snapshot';
 import { findStation } from '../timetable/lookup';
 import { arrivalBoard, departureBoard } from './board';
+import { boardsOfThisSecond, sendWritten } from './this-second';
 import { describeTrip, disruptionIdsOfTrain } from './trip';
 
 function boardEndpoint<Board>(
   { snapshots, clock }: Context,
   name: 'departures' | 'arrivals',
-  response: z.ZodType<Board>,
-  boardOf: (snapshot: Snapshot, station: number, nowMs: number, atMs: number) => Board,
+  schema: z.ZodType<Board>,
+  boardOf: (snapshot: Snapshot, station: number, nowMs: number, atMs?: number) => Board,
 ) {
+  const currentBoard = boardsOfThisSecond(boardOf);
   return endpoint(
     {
       method: 'get',
@@ -27,13 +29,14 @@ function boardEndpoint<Board>(
       summary: `A station's ${name} in the two hours from \`at\`, or from now`,
       params: z.object({ id: z.string() }),
       query: z.object({ at: Instant.optional() }),
-      response,
+      response: schema,
     },
-    ({ params, query }) => {
+    ({ params, query, response }) => {
       const [snapshot, nowMs] = [snapshots.current(), clock.now()];
       const station = findStation(snapshot.plan, params.id);
       if (station === undefined) throw new Refusal('not_found', 'There is no station with this id.');
-      return boardOf(snapshot, station, nowMs, toMs(query.at ?? nowMs));
+      if (query.at) return boardOf(snapshot, station, nowMs, toMs(query.at));
+      return sendWritten(response, currentBoard(snapshot, station, nowMs));
     },
   );
 }

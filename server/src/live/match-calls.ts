@@ -15,23 +15,30 @@ export type CallUpdates = (CallUpdate | undefined)[];
 
 const NOT_FOUND = -1;
 
+function misfit(plan: Timetable, { planned, day }: LiveRun, { update, stop }: CallUpdate, position: number) {
+  const event = update.arrival ?? update.departure;
+  const time = epochSeconds(event?.time);
+  if (!time) return Number(planned.stop[position] !== stop);
+  return Math.abs(time - (event?.delay ?? 0) - dayOrigin(plan, day) - planned.arrival[position]);
+}
+
 /**
  * The run's call at that place. Of several it is the one nearest in time, or else the first
  * that follows the update before, at the very stop if there is one.
  */
 function callAtPlace(plan: Timetable, run: LiveRun, place: number, named: CallUpdate, after: number): number {
-  const { stop, arrival } = run.planned;
-  const misfit = (position: number) => {
-    const event = named.update.arrival ?? named.update.departure;
-    const time = epochSeconds(event?.time);
-    if (time) return Math.abs(time - (event?.delay ?? 0) - dayOrigin(plan, run.day) - arrival[position]);
-    return Number(stop[position] !== named.stop);
-  };
+  const { stop } = run.planned;
   let best = NOT_FOUND;
   for (let position = 0; position < stop.length; position++) {
     if (plan.stops.place[stop[position]] !== place) continue;
     const isFirstAhead = best <= after && position > after;
-    if (best === NOT_FOUND || isFirstAhead || misfit(position) < misfit(best)) best = position;
+    if (
+      best === NOT_FOUND ||
+      isFirstAhead ||
+      misfit(plan, run, named, position) < misfit(plan, run, named, best)
+    ) {
+      best = position;
+    }
   }
   return best;
 }

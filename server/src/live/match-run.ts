@@ -38,23 +38,25 @@ function plannedMoment({ stopTimeUpdate, delay }: TripUpdate, feedTime: number):
   return (epochSeconds(event?.time) ?? feedTime) - (event?.delay ?? delay ?? 0);
 }
 
-/** The one run that an update is about; none if it fits no run, or several. */
+function onlyRun(plan: Timetable, trips: number[], day: number): Run | undefined {
+  const running = trips.filter((trip) => runsOn(plan, trip, day));
+  return running.length === 1 ? { trip: running[0], day } : undefined;
+}
+
+function secondsAway(plan: Timetable, { trip, day }: Run, moment: number): number {
+  const time = moment - dayOrigin(plan, day);
+  return Math.max(startOf(plan, trip) - time, time - endOf(plan, trip), 0);
+}
+
+/** The one run that an update is about, the nearest if it has no date; none if it fits no run, or several. */
 export function matchRun(plan: Timetable, update: TripUpdate, feedTime: number): Run | undefined {
   const trips = describedTrips(plan, update.trip);
-  const onDay = (day: number): Run[] => {
-    const running = trips.filter((trip) => runsOn(plan, trip, day));
-    return running.length === 1 ? [{ trip: running[0], day }] : [];
-  };
   if (trips.length === 0) return undefined;
-  if (update.trip.startDate) return onDay(parseDate(update.trip.startDate)).at(0);
+  if (update.trip.startDate) return onlyRun(plan, trips, parseDate(update.trip.startDate));
 
   const moment = plannedMoment(update, feedTime);
-  const distance = ({ trip, day }: Run) => {
-    const time = moment - dayOrigin(plan, day);
-    return Math.max(startOf(plan, trip) - time, time - endOf(plan, trip), 0);
-  };
   return serviceDaysOverlapping(plan, feedTime - DAY_SECONDS, feedTime + DAY_SECONDS)
-    .flatMap(onDay)
-    .sort((a, b) => distance(a) - distance(b))
+    .flatMap((day) => onlyRun(plan, trips, day) ?? [])
+    .sort((a, b) => secondsAway(plan, a, moment) - secondsAway(plan, b, moment))
     .at(0);
 }

@@ -1,5 +1,6 @@
 import { dayOrigin } from '../timetable/calendar';
 import type { Timetable } from '../timetable/timetable';
+import { copyOf } from './columns';
 import type { CallUpdates } from './match-calls';
 import { CallRelation, epochSeconds, sent, type StopEvent } from './message';
 import { announcePlatforms } from './platforms';
@@ -42,8 +43,8 @@ export function keepInOrder(run: LiveRun): void {
 export function predict(plan: Timetable, run: LiveRun, updates: CallUpdates, tripDelay?: number): LiveRun {
   const origin = dayOrigin(plan, run.day);
   const { marks } = run;
-  const arrival = (run.arrival = run.arrival.slice());
-  const departure = (run.departure = run.departure.slice());
+  const arrival = (run.arrival = copyOf(run.arrival));
+  const departure = (run.departure = copyOf(run.departure));
   let delay = plausible(tripDelay);
   for (let position = 0; position < marks.length; position++) {
     const update = updates[position]?.update;
