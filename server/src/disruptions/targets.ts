@@ -33,7 +33,7 @@ const RAIL = 2;
 /** Alerts often use the basic type for rail where the timetable has an extended one. */
 const fitsRoute = ({ route: named, agencyId, routeType }: Target, route: Route) =>
   (named === undefined || named.id === route.id) &&
-  (agencyId === undefined || agencyId === route.agencyId) &&
+  (agencyId === undefined || agencyId === route.agencyId || route.agencyId === '') &&
   (routeType === undefined || routeType === route.type || (routeType === RAIL && route.kind === 'train'));
 
 const isSameTrain = (a: Train, b: Train) => a.tripId === b.tripId && a.startTime === b.startTime;

@@ -35,7 +35,7 @@ export class LivePoller {
       timeoutSeconds: TIMEOUT_SECONDS,
     });
     this.#store = new LiveStore(db, address);
-    this.#log = log.child({ liveSource: index + 1, name: this.#source.name });
+    this.#log = log.child({ liveSource: index + 1, host: this.#source.name });
   }
 
   /** Takes in the stored message. False if the database did not answer. */
@@ -53,8 +53,7 @@ export class LivePoller {
       const bytes = await this.#source.read(stopping, buffer).catch((error: unknown) => {
         if (!stopping.aborted) throw error;
       });
-      const message = bytes && this.context.snapshots.receive(this.index, bytes);
-      if (message) void this.#attempt('save', () => this.#store.save(message));
+      if (bytes) this.#take(bytes);
     });
     if (!isRead) this.onFailedPoll();
     if (this.#failing.has('save')) void this.flush();
@@ -76,6 +75,17 @@ export class LivePoller {
   flush(): Promise<unknown> {
     const saved = this.#attempt('save', () => this.#store.save());
     return Promise.race([saved, sleep(DATABASE_PATIENCE_MS, false, { ref: false })]);
+  }
+
+  #take(bytes: Uint8Array): void {
+    try {
+      const message = this.context.snapshots.receive(this.index, bytes);
+      if (message) void this.#attempt('save', () => this.#store.save(message));
+    } catch (error) {
+      // Otherwise the next "not modified" would pass for a good poll.
+      this.#source.forget();
+      throw error;
+    }
   }
 
   /** A fault is logged when it begins and when it ends, not at every turn. */

@@ -26,8 +26,7 @@ function endBetween(before: Riding | undefined, after: Riding | undefined): Ride
 }
 
 function neededMinutes(plan: Timetable, before: Riding, after: Riding, options: SearchOptions): number {
-  const fromStop = (before.view.live ?? before.view.planned).stop[before.part.to];
-  const toStop = (after.view.live ?? after.view.planned).stop[after.part.from];
+  const [fromStop, toStop] = [before.view.stop(before.part.to), after.view.stop(after.part.from)];
   const seconds = changeSeconds(plan, fromStop, before.part.trip, toStop, after.part.trip, options);
   // A new platform can put a timetabled change between two stops that the feed does not link.
   return Number.isFinite(seconds) ? seconds / 60 : (options.minTransferMin ?? DEFAULTS.minTransferMin);

@@ -4,7 +4,10 @@ import { DEFAULTS } from '@perron/domain/limits';
 import { toInstant, toMs } from '@perron/domain/time';
 import { instantAt } from '../live/instants';
 
-export const movedBy = (instant: string, ms: number) => (ms === 0 ? instant : toInstant(toMs(instant) + ms));
+const LAST_WRITABLE_MS = toMs('9999-12-31T23:59:59Z');
+
+export const movedBy = (instant: string, ms: number) =>
+  ms === 0 ? instant : toInstant(Math.min(Math.max(toMs(instant) + ms, 0), LAST_WRITABLE_MS));
 
 /** The times that a walk hangs on: those of the arrival before it, or else of the first departure. */
 export function anchorOf(legs: Leg[], index: number): { planned: string; expected?: string } | undefined {

@@ -1,5 +1,5 @@
 import { localDay } from '@perron/domain/time';
-import { isTrainNumber, parseDate, parseTime } from '../gtfs/values';
+import { formatTime, isTrainNumber, parseDate, parseTime } from '../gtfs/values';
 import { DAY_SECONDS, dayOf, dayOrigin, runsOn } from '../timetable/calendar';
 import { headsignOf, routeName, trainType } from '../timetable/labels';
 import { findStation, findStop, findTrips, plannedStop } from '../timetable/lookup';
@@ -10,16 +10,15 @@ import { epochSeconds, sent, type StopEvent, type StopUpdate, type TripUpdate } 
 import { asPlanned, plannedCalls, plannedRun, trainOf } from './planned-run';
 import { neverBackwards, predict } from './predict';
 import { findRoute } from './route-trips';
-import type { ExtraTrain, LiveRun, Run } from './snapshot';
+import type { ExtraTrain, LiveRun, Run, RunCalls } from './snapshot';
 
 /** An extra train further than this from the feed's own time is a mistake. */
 const FURTHEST_DAYS = 100;
+
+/** A `pickup_type` or `drop_off_type`. */
 const NOBODY = 1;
 
 const isNear = (time: number, feedTime: number) => Math.abs(time - feedTime) < FURTHEST_DAYS * DAY_SECONDS;
-
-/** Extra trains get their own numbers once the sources are merged. */
-const unnumbered = (plan: Timetable, day: number): Run => ({ trip: plan.trips.ids.length, day });
 
 /** A call that an update lists. Its planned times are in seconds since 1970. */
 interface ListedCall {
@@ -43,14 +42,26 @@ function plannedTime(event: StopEvent | null | undefined, timetabled: number | u
   return epochSeconds(event?.scheduledTime) ?? timetabled ?? (time && time - (event?.delay ?? 0));
 }
 
-function renamed(train: ExtraTrain, { tripProperties }: TripUpdate): ExtraTrain {
-  const headsign = tripProperties?.tripHeadsign?.trim() ?? '';
-  const number = tripProperties?.tripShortName?.trim() || (isTrainNumber(headsign) ? headsign : '');
-  return {
+/** Named as its update says. It gets its own trip index once the sources are merged. */
+function extraRun(
+  plan: Timetable,
+  { trip, tripProperties }: TripUpdate,
+  day: number,
+  planned: RunCalls,
+  train: ExtraTrain,
+): LiveRun {
+  const headsign = plainText(tripProperties?.tripHeadsign);
+  const number = plainText(tripProperties?.tripShortName) || (isTrainNumber(headsign) ? headsign : '');
+  // Some feeds add a train under the id of the one that it copies. Its start then tells them apart.
+  const sharesId =
+    !train.isReplacement && findTrips(plan, train.tripId).some((each) => runsOn(plan, each, day));
+  const start = parseTime(tripProperties?.startTime || trip.startTime || '');
+  return asPlanned({ trip: plan.trips.ids.length, day }, planned, {
     ...train,
+    startTime: sharesId ? formatTime(start || Math.max(0, planned.departure[0])) : train.startTime,
     headsign: headsign && !isTrainNumber(headsign) ? headsign : train.headsign,
     routeName: number ? routeName(train.trainType, number) : train.routeName,
-  };
+  });
 }
 
 /** A run whose updates are its whole list of calls. Those without a time or a known station are left out. */
@@ -91,7 +102,7 @@ function listedRun(
   };
   neverBackwards(planned);
   const headsign = plan.stations[plan.stops.station[calls[calls.length - 1].stop]].name;
-  const run = asPlanned(unnumbered(plan, day), planned, renamed({ ...train, headsign }, update));
+  const run = extraRun(plan, update, day, planned, { ...train, headsign });
   return predict(plan, run, calls, sent(update, 'delay'));
 }
 
@@ -115,8 +126,6 @@ export function newRun(plan: Timetable, update: TripUpdate, feedTime: number): L
     isReplacement: false,
     kind: route.kind,
     tripId,
-    // Some feeds add a train under the id of the one that it copies.
-    startTime: (findTrips(plan, tripId).length > 0 && update.trip.startTime) || undefined,
     trainType: trainType(route),
     routeName: trainType(route),
   });
@@ -156,6 +165,6 @@ export function copiedRun(plan: Timetable, update: TripUpdate, feedTime: number)
     isReplacement: false,
   };
   const planned = { ...stops, arrival: arrival.map(moved), departure: departure.map(moved) };
-  const run = asPlanned(unnumbered(plan, day), planned, renamed(train, update));
+  const run = extraRun(plan, update, day, planned, train);
   return predict(plan, run, matchCalls(plan, run, trip, update.stopTimeUpdate ?? []), sent(update, 'delay'));
 }

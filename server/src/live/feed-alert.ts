@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { decodeHTMLStrict } from 'entities';
 import bindings, { type transit_realtime as Realtime } from 'gtfs-realtime-bindings';
-import { epochSeconds } from './message';
+import { epochSeconds, plainText } from './message';
 
 const { Alert, EntitySelector } = bindings.transit_realtime;
 
@@ -44,10 +44,9 @@ const translationsOf = (words: Realtime.ITranslatedString | null | undefined): T
   (words?.translation ?? [])
     .map(({ language, text }) => ({
       language: language?.trim().toLowerCase() ?? '',
-      text: decodeHTMLStrict(text)
+      text: plainText(decodeHTMLStrict(text))
         .replace(/\r\n?/g, '\n')
-        .replace(/\n\s*\n/g, '\n\n')
-        .trim(),
+        .replace(/\n\s*\n/g, '\n\n'),
     }))
     .filter(({ text }) => text !== '');
 

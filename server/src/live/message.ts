@@ -22,6 +22,9 @@ export const sent = <Message extends object, Field extends keyof Message>(messag
 export const epochSeconds = (time: number | Long | null | undefined) =>
   (typeof time === 'object' && time ? time.high * 2 ** 32 + (time.low >>> 0) : time) || undefined;
 
+/** For text that reaches travellers. It may end up in a saved trip, and PostgreSQL refuses NUL. */
+export const plainText = (text: string | null | undefined) => (text ?? '').replaceAll('\0', '').trim();
+
 const LENGTH_DELIMITED = 2;
 
 /** Each occurrence of one length-delimited field of an encoded message. */

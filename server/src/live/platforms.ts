@@ -1,7 +1,7 @@
 import { findStop, plannedStop } from '../timetable/lookup';
 import type { Timetable } from '../timetable/timetable';
 import type { CallUpdate, CallUpdates } from './match-calls';
-import { fieldValues, type StopUpdate } from './message';
+import { fieldValues, plainText, type StopUpdate } from './message';
 import type { LiveRun, Run, RunCalls } from './snapshot';
 
 /** The Dutch extension of a StopTimeUpdate, and its fields. */
@@ -14,7 +14,7 @@ function dutchTrack({ $unknowns }: StopUpdate, field: number): string | undefine
   if (!$unknowns) return undefined;
   for (const unknown of $unknowns) {
     for (const extension of fieldValues(unknown, OVAPI_EXTENSION, (reader) => reader.bytes())) {
-      const [track] = fieldValues(extension, field, (reader) => reader.string().trim());
+      const [track] = fieldValues(extension, field, (reader) => plainText(reader.string()));
       if (track) return track;
     }
   }

@@ -1,6 +1,7 @@
 import type { Call, Platforms, RunLabel } from '@perron/domain/trip';
 import type { Availability } from '@perron/domain/values';
 import { dateOf, dayOrigin } from '../timetable/calendar';
+import { plannedStop } from '../timetable/lookup';
 import { ALIGHTS, BOARDS, NO, YES, type PlanStation, type Timetable } from '../timetable/timetable';
 import { instantAt } from './instants';
 import { destinationOf } from './joined-runs';
@@ -54,6 +55,14 @@ export class RunView implements Run {
   /** Only for a call that is served. */
   station(position: number): PlanStation {
     return this.#plan.stations[this.#plan.stops.station[this.planned.stop[position]]];
+  }
+
+  /** The stop, and so the platform, that the train is now to use. */
+  stop(position: number): number {
+    const plan = this.#plan;
+    return (
+      this.live?.stop[position] ?? plannedStop(plan, plan.trips.firstCall[this.trip] + position, this.day)
+    );
   }
 
   isSkipped(position: number): boolean {

@@ -21,6 +21,15 @@ function liveState(readings: Reading[], fresh: Reading[]): LiveState {
   return { state: isLive ? 'live' : 'stale', updatedAt: toInstant(newest * 1000) };
 }
 
+/** A fault that shows only against this plan must cost the message, never the plan. */
+function readAgain({ message }: Reading, plan: Timetable): Reading | undefined {
+  try {
+    return readMessage(message, plan);
+  } catch {
+    return undefined;
+  }
+}
+
 /** Holds the current snapshot, and swaps in a whole new one when a part changes or a source goes stale. */
 export class Snapshots {
   #plan?: Timetable;
@@ -59,7 +68,7 @@ export class Snapshots {
 
   /** The messages in hand are read again, against the new plan. */
   setPlan(plan: Timetable): void {
-    this.#readings = this.#readings.map((reading) => reading && readMessage(reading.message, plan));
+    this.#readings = this.#readings.map((reading) => reading && readAgain(reading, plan));
     this.#plan = plan;
     // Composing now lets go of the former plan, also while no request comes.
     this.current();

@@ -40,9 +40,10 @@ export function carryDelaysThrough(
   const waiting = [...runs.values()];
   for (const run of waiting) {
     const last = run.marks.length - 1;
-    if (run.extra || !(run.marks[last] & EXPECTED)) continue;
+    const isExpected = (run.marks[last] & EXPECTED) !== 0;
     for (const onward of onwardRuns(plan, run.trip, run.day)) {
       const key = runKey(onward.trip, onward.day);
+      if (!isExpected && !runs.has(key)) continue;
       const next = runs.get(key) ?? plannedRun(plan, onward);
       const comesIn = run.arrival[last] + dayOrigin(plan, run.day) - dayOrigin(plan, onward.day);
       if (next.state !== 'running' || next.departure[0] >= comesIn) continue;
