@@ -6,7 +6,7 @@ import { findStation, findStop, findTrips, plannedStop } from '../timetable/look
 import { ALIGHTS, BOARDS, type Route, type Timetable } from '../timetable/timetable';
 import { matchCalls } from './match-calls';
 import { startOf } from './match-run';
-import { epochSeconds, sent, type StopEvent, type StopUpdate, type TripUpdate } from './message';
+import { epochSeconds, plainText, sent, type StopEvent, type StopUpdate, type TripUpdate } from './message';
 import { asPlanned, plannedCalls, plannedRun, trainOf } from './planned-run';
 import { neverBackwards, predict } from './predict';
 import { findRoute } from './route-trips';
@@ -74,12 +74,13 @@ function listedRun(
 ): LiveRun | undefined {
   const calls = (update.stopTimeUpdate ?? []).flatMap((each) => {
     const former = replaced?.calls.get(each);
-    const stop = namedStop(plan, each) ?? former?.stop;
+    const named = namedStop(plan, each);
+    const stop = former?.stop ?? named;
     const arrival = plannedTime(each.arrival ?? each.departure, former?.arrival);
     const departure = plannedTime(each.departure ?? each.arrival, former?.departure);
     if (stop === undefined || plan.stops.station[stop] < 0 || !arrival || !departure) return [];
     if (!isNear(arrival, feedTime) || !isNear(departure, feedTime)) return [];
-    return { update: each, stop, plannedStop: former?.stop ?? stop, arrival, departure };
+    return { update: each, stop: named, plannedStop: stop, arrival, departure };
   });
   if (calls.length < 2) return undefined;
 

@@ -34,10 +34,14 @@ export function* fieldValues<T>(
   read: (reader: protobuf.Reader) => T,
 ): Generator<T> {
   const reader = protobuf.Reader.create(bytes);
-  while (reader.pos < reader.len) {
-    const tag = reader.uint32();
-    if (tag === field * 8 + LENGTH_DELIMITED) yield read(reader);
-    else reader.skipType(tag & 7);
+  try {
+    while (reader.pos < reader.len) {
+      const tag = reader.uint32();
+      if (tag === field * 8 + LENGTH_DELIMITED) yield read(reader);
+      else reader.skipType(tag & 7);
+    }
+  } catch (cause) {
+    throw new UnusableMessageError('It is not GTFS-Realtime, or it is cut short.', { cause });
   }
 }
 

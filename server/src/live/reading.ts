@@ -1,6 +1,6 @@
 import type { Timetable } from '../timetable/timetable';
 import { readAlert, type FeedAlert } from './feed-alert';
-import { entitiesOf, timestampOf, UnusableMessageError } from './message';
+import { entitiesOf, timestampOf } from './message';
 import { readTripUpdates, type RunNews } from './trip-updates';
 
 /** A GTFS-Realtime message, with what another process needs to read it alike. Times are seconds since 1970. */
@@ -18,7 +18,8 @@ export interface Reading extends RunNews {
   alerts: FeedAlert[];
 }
 
-function read(message: LiveMessage, plan: Timetable | undefined): Reading {
+/** Without a plan, the message is still checked from end to end. */
+export function readMessage(message: LiveMessage, plan: Timetable | undefined): Reading {
   const { bytes, receivedAt, alertsSince } = message;
   const timestamp = timestampOf(bytes) ?? receivedAt;
   const firstSeen = (id: string) => alertsSince[id] ?? Math.min(timestamp, receivedAt);
@@ -34,16 +35,4 @@ function read(message: LiveMessage, plan: Timetable | undefined): Reading {
     ? readTripUpdates(plan, tripUpdates(), timestamp)
     : { runs: [], updates: Array.from(tripUpdates(), Boolean).length, matchedShare: 1 };
   return { ...news, message, timestamp, alerts };
-}
-
-/** Without a plan, the message is still checked from end to end. */
-export function readMessage(message: LiveMessage, plan: Timetable | undefined): Reading {
-  try {
-    return read(message, plan);
-  } catch (cause) {
-    if (cause instanceof UnusableMessageError) throw cause;
-    throw new UnusableMessageError('It is not GTFS-Realtime in protocol buffers, or is cut short.', {
-      cause,
-    });
-  }
 }
