@@ -13,7 +13,7 @@
         --hairline: light-dark(#e2e8f0, #2c3850);
       }
       body {
-        max-width: 76rem;
+        max-width: 80rem;
         margin: auto;
         padding: 24px 16px;
         font:
@@ -77,10 +77,12 @@
       }
       button,
       select {
-        padding: 8px 12px;
+        padding: 6px 10px;
         border: 1px solid var(--muted);
         border-radius: 12px;
-        font: inherit;
+        font:
+          13px/1.5 system-ui,
+          sans-serif;
         color: inherit;
         background: var(--card);
         cursor: pointer;

@@ -2,11 +2,12 @@ import pg from 'pg';
 import { isOutage } from './db/outage';
 
 function explain(error: unknown): string {
-  if (isOutage(error))
-    return 'PostgreSQL cannot be reached. Check that it is running, and check DATABASE_URL.';
   if (!(error instanceof Error)) return String(error);
   const refusal = [error, error.cause].find((cause) => cause instanceof pg.DatabaseError);
-  return refusal ? `PostgreSQL, at DATABASE_URL, says: ${refusal.message}` : error.message;
+  if (refusal) return `PostgreSQL, at DATABASE_URL, says: ${refusal.message}`;
+  return isOutage(error)
+    ? 'PostgreSQL cannot be reached. Check that it is running, and check DATABASE_URL.'
+    : error.message;
 }
 
 /** Ends a program that cannot go on, with words for the person who started it. */

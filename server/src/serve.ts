@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from './create-server';
 import { listen } from './http/listen';
+import { serveMetrics } from './metrics';
 import type { Services } from './services';
 
 /** Runs the server as a process, until it is told to stop. */
@@ -8,11 +9,12 @@ export async function serve(services: Services): Promise<void> {
   const { settings, log, mail, sms, push } = services;
   const server = await createServer(services);
   const listener = await listen(server.handler, settings.PORT, settings.HOST);
+  const metrics = await serveMetrics(server.context);
   const notSetUp = Object.entries({ mail, sms, push }).flatMap(([name, service]) => (service ? [] : [name]));
-  log.info({ port: listener.port, notSetUp }, 'Listening');
+  log.info({ port: listener.port, metricsPort: metrics?.port, notSetUp }, 'Listening');
 
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   log.info('Stopping');
-  await listener.close();
+  await Promise.all([listener.close(), metrics?.close()]);
   await server.stop();
 }

@@ -7,6 +7,7 @@ const OUTAGE_MESSAGE =
 /** Whether this error says that the database is out of reach, so that trying again later may work. */
 export function isOutage(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
-  const { code } = error as { code?: unknown };
+  const { code, severity } = error as { code?: unknown; severity?: unknown };
+  if (severity === 'FATAL') return true;
   return OUTAGE_CODE.test(String(code)) || OUTAGE_MESSAGE.test(error.message) || isOutage(error.cause);
 }

@@ -1,16 +1,22 @@
+import type { RequestListener } from 'node:http';
 import compression from 'compression';
 import cors from 'cors';
-import express, { type Express } from 'express';
+import express from 'express';
 import helmet from 'helmet';
+import { Counter } from 'prom-client';
 import type { Context } from '../feature';
 import { PANEL_FOLDER } from '../folders';
+import { legalPages } from '../legal/pages';
+import { withAdmission } from './admission';
 import type { Endpoint } from './endpoint';
 import { openApiDocument } from './openapi';
 import { answerWithProblem } from './problems';
 import { Refusal } from './refusal';
 import { requestLimit } from './request-limit';
+import { requestMetrics } from './request-metrics';
 
-export function createApp({ settings, log, snapshots }: Context, endpoints: Endpoint[]): Express {
+export function createApp(context: Context, endpoints: Endpoint[]): RequestListener {
+  const { settings, log, snapshots, metrics } = context;
   const app = express();
   app.set('trust proxy', settings.TRUST_PROXY);
   // Hashing live answers costs time and saves nothing; the station list sets its own tag.
@@ -23,6 +29,7 @@ export function createApp({ settings, log, snapshots }: Context, endpoints: Endp
     response.json({ status: 'ready' });
   });
 
+  app.use(requestMetrics(context));
   // Any origin may call: sessions travel as bearer tokens, never as cookies.
   app.use(cors({ exposedHeaders: ['ETag', 'Retry-After'], maxAge: 7200 }));
   app.use(requestLimit(settings.REQUESTS_PER_MINUTE));
@@ -33,11 +40,18 @@ export function createApp({ settings, log, snapshots }: Context, endpoints: Endp
   app.get('/v1/openapi.json', (_request, response) =>
     response.json((document ??= openApiDocument(endpoints))),
   );
+  app.use('/legal', legalPages(context));
   app.use('/admin', express.static(PANEL_FOLDER));
 
   app.use(() => {
     throw new Refusal('not_found', 'Nothing is served at this address.');
   });
   app.use(answerWithProblem(log));
-  return app;
+
+  const shed = new Counter({
+    name: 'perron_requests_shed_total',
+    help: 'Requests refused because the server was overloaded',
+    registers: [metrics],
+  });
+  return withAdmission(app, () => shed.inc());
 }

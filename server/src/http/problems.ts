@@ -21,23 +21,22 @@ function asRefusal(error: unknown, log: Logger): Refusal {
     : new Refusal('internal', 'The server failed to answer.');
 }
 
+export function problemOf({ code, message, more }: Refusal): Problem {
+  const status = PROBLEM_STATUS[code];
+  return { title: STATUS_CODES[status] ?? code, status, code, detail: message, errors: more.errors };
+}
+
 export const answerWithProblem =
   (log: Logger): ErrorRequestHandler =>
   (error, _request, response, _next) => {
-    const { code, message, more } = asRefusal(error, log);
+    const refusal = asRefusal(error, log);
     if (response.headersSent) {
       response.destroy();
       return;
     }
-    const status = PROBLEM_STATUS[code];
-    if (status === 429 || status === 503)
-      response.set('Retry-After', String(Math.ceil(more.retryAfterSeconds ?? 5)));
-    const problem: Problem = {
-      title: STATUS_CODES[status] ?? code,
-      status,
-      code,
-      detail: message,
-      errors: more.errors,
-    };
-    response.status(status).type('application/problem+json').json(problem);
+    const problem = problemOf(refusal);
+    if (problem.status === 429 || problem.status === 503) {
+      response.set('Retry-After', String(Math.ceil(refusal.more.retryAfterSeconds ?? 5)));
+    }
+    response.status(problem.status).type('application/problem+json').json(problem);
   };

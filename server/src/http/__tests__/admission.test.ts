@@ -1,0 +1,40 @@
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { withAdmission } from '../admission';
+
+beforeEach(() => vi.useFakeTimers());
+afterEach(() => vi.useRealTimers());
+
+function setUp() {
+  const [served, refused] = [[], []];
+  const admit = withAdmission(({ url }) => served.push(url), vi.fn());
+  const response = {
+    writeHead: (status, headers) => ({
+      end: (body) => refused.push([status, headers['Retry-After'], JSON.parse(body).code]),
+    }),
+  };
+  const send = (count, url = '/v1/network', destroyed = false) => {
+    for (let sent = 0; sent < count; sent++) admit({ url, socket: { destroyed } }, response);
+  };
+  return { served, refused, send };
+}
+
+test('serves a burst whole, except for callers who have left', () => {
+  const { served, refused, send } = setUp();
+  send(500);
+  send(5, '/gone', true);
+  vi.runAllTimers();
+  expect([served.length, refused]).toEqual([500, []]);
+});
+
+test('refuses newcomers while the queue is slow, still answers health checks, and recovers', () => {
+  const { served, refused, send } = setUp();
+  send(150);
+  vi.spyOn(performance, 'now').mockReturnValue(performance.now() + 300);
+  send(1);
+  send(1, '/healthz');
+  expect([served, refused]).toEqual([['/healthz'], [[503, '2', 'busy']]]);
+  vi.runAllTimers();
+  send(1);
+  vi.runAllTimers();
+  expect([served.length, refused.length]).toEqual([152, 1]);
+});

@@ -1,0 +1,49 @@
+import type { RequestListener } from 'node:http';
+import { problemOf } from './problems';
+import { Refusal } from './refusal';
+
+/** A burst this small is always served, however long one slow request has held it up. */
+const ALWAYS_QUEUED = 100;
+const MOST_QUEUED = 1000;
+const LONGEST_WAIT_MS = 200;
+const NEVER_QUEUED = ['/healthz', '/readyz'];
+
+const BUSY = JSON.stringify(
+  problemOf(new Refusal('busy', 'The server has more requests than it can answer.')),
+);
+const BUSY_HEADERS = {
+  'Content-Type': 'application/problem+json',
+  'Content-Length': BUSY.length,
+  'Retry-After': '2',
+  'Access-Control-Allow-Origin': '*',
+  'Access-Control-Expose-Headers': 'Retry-After',
+};
+
+/**
+ * Starts one request per turn of the event loop. The rest then wait here, where their wait can be seen,
+ * and not in the kernel; once it grows too long, newcomers are refused before any work is spent on them.
+ */
+export function withAdmission(handler: RequestListener, onRefusal: () => void): RequestListener {
+  const waiting: { call: Parameters<RequestListener>; sinceMs: number }[] = [];
+
+  function startNext() {
+    const [{ call }] = waiting.splice(0, 1);
+    if (waiting.length > 0) setImmediate(startNext);
+    if (!call[0].socket.destroyed) handler(...call);
+  }
+
+  const isOverloaded = () =>
+    waiting.length >= MOST_QUEUED ||
+    (waiting.length >= ALWAYS_QUEUED && performance.now() - waiting[0].sinceMs > LONGEST_WAIT_MS);
+
+  return (request, response) => {
+    if (NEVER_QUEUED.includes(request.url ?? '')) {
+      handler(request, response);
+    } else if (isOverloaded()) {
+      onRefusal();
+      response.writeHead(503, BUSY_HEADERS).end(BUSY);
+    } else if (waiting.push({ call: [request, response], sinceMs: performance.now() }) === 1) {
+      setImmediate(startNext);
+    }
+  };
+}
