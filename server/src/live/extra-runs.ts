@@ -102,7 +102,7 @@ function listedRun(
     departure: Int32Array.from(calls, (call) => call.departure - origin),
   };
   neverBackwards(planned);
-  const headsign = plan.stations[plan.stops.station[calls[calls.length - 1].stop]].name;
+  const headsign = plan.stations[plan.stops.station[calls[calls.length - 1].plannedStop]].name;
   const run = extraRun(plan, update, day, planned, { ...train, headsign });
   return predict(plan, run, calls, sent(update, 'delay'));
 }
