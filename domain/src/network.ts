@@ -22,6 +22,8 @@ export const Network = z
     bounds: Bounds,
     validFrom: Day,
     validUntil: Day,
+    /** The same on every server that has loaded the same files. */
+    timetableVersion: z.string().optional(),
     now: Instant,
     live: LiveState,
     /** What the operator has set up. The app promises nothing that is off. */

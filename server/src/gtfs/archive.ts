@@ -85,7 +85,7 @@ export class Archive {
     const entry = this.tables.get(table.file);
     if (!entry) return;
     const csv = new CsvReader(
-      table,
+      { ...table, columnOf: (name) => name.replaceAll(' ', '_') },
       (row, line, hasSurplus) => visit(row, line, hasSurplus) ?? (hasSurplus ? SURPLUS : undefined),
       this.problems,
     );

@@ -1,6 +1,7 @@
+import { Id } from '@perron/domain/values';
 import type { Archive } from './archive';
 import { quoted } from './problems';
-import { parseAccess, parseDegrees, parseTimeZone } from './values';
+import { parseAccess, parseDegrees, parseTimeZone, withoutZeroDecimal } from './values';
 
 export interface Stop {
   /** Its place among the feed's stops, by which calls name it. */
@@ -42,18 +43,19 @@ export async function readStops(archive: Archive): Promise<Map<string, Stop>> {
       const { stop_id: id, stop_timezone: zone } = row;
       const type = Number(row.location_type);
       if (type > STATION) return;
+      if (!Id.safeParse(id).success) return `${quoted(id)} cannot be a stop_id. The row is skipped.`;
       if (listed.has(id)) return `stop ${quoted(id)} is listed twice. The first is used.`;
       if (!zones.has(zone)) zones.set(zone, parseTimeZone(zone));
       const stop: Stop = {
         index: -1,
         id,
         code: row.stop_code,
-        name: row.stop_name.replace(/\s+/g, ' ').normalize(),
+        name: row.stop_name.replace(/[\s\p{Cc}]+/gu, ' ').normalize(),
         lat: parseDegrees(row.stop_lat, 90),
         lon: parseDegrees(row.stop_lon, 180),
         isStation: type === STATION,
         parent: undefined,
-        platform: row.platform_code,
+        platform: withoutZeroDecimal(row.platform_code),
         stepFree: parseAccess(row.wheelchair_boarding),
         timeZone: zones.get(zone),
       };

@@ -2,7 +2,7 @@ import type { Archive } from './archive';
 import { quoted, type Problems } from './problems';
 import type { Omission, Route } from './routes';
 import { periodOf, type Service } from './services';
-import { isTrainNumber, parseAccess } from './values';
+import { isTrainNumber, parseAccess, withoutZeroDecimal } from './values';
 
 export interface Trip {
   id: string;
@@ -86,8 +86,8 @@ export async function readTrips(archive: Archive, routes: Map<string, Route | Om
         serviceId: row.service_id,
         service: NO_SERVICE,
         headsign: isTrainNumber(headsign) ? '' : headsign,
-        number: row.trip_short_name || (isTrainNumber(headsign) ? headsign : ''),
-        direction: ['0', '1'].indexOf(row.direction_id),
+        number: withoutZeroDecimal(row.trip_short_name) || (isTrainNumber(headsign) ? headsign : ''),
+        direction: ['0', '1'].indexOf(withoutZeroDecimal(row.direction_id)),
         block: row.block_id,
         stepFree: parseAccess(row.wheelchair_accessible),
         bike: parseAccess(row.bikes_allowed),

@@ -16,9 +16,12 @@ export const formatTime = (seconds: number) =>
     .map((part) => String(Math.floor(part)).padStart(2, '0'))
     .join(':');
 
+/** Data tools write 4 as "4.0" in a column that has gaps. */
+export const withoutZeroDecimal = (text: string) => text.replace(/^(\d+)\.0$/, '$1');
+
 /** `YYYYMMDD` in days since 1970, or NaN. */
 export function parseDate(text: string): number {
-  const parts = DATE.exec(text);
+  const parts = DATE.exec(withoutZeroDecimal(text));
   if (!parts) return NaN;
   const month = Number(parts[2]) - 1;
   const date = new Date(Date.UTC(Number(parts[1]), month, Number(parts[3])));

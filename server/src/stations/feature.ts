@@ -26,6 +26,7 @@ const networkEndpoint = (
         bounds: settings.MAP_BOUNDS ?? plan.bounds,
         validFrom: dateOf(plan.firstDay),
         validUntil: dateOf(plan.lastDay),
+        timetableVersion: plan.version,
         now: toInstant(clock.now()),
         live,
         features: {

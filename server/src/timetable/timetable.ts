@@ -144,8 +144,6 @@ export interface Timetable {
     keys: Float64Array;
     /** By station: 1 where the time a change needs can depend on the trains or their platforms. */
     particular: Uint8Array;
-    /** By trip. No rule tells apart two trips of one group at the same stop. */
-    group: Int32Array;
   };
   /** Grouped by `from`, the soonest first, and by `to`. */
   continuations: { all: Continuation[]; onward: Grouping; former: Grouping };

@@ -40,7 +40,7 @@ export const ruleForStations = (plan: Timetable, fromStation: number, toStation:
   );
 
 /** The number by which rules know a trip. */
-export const ruleTrip = ({ trips }: Pick<Timetable, 'trips'>, trip: number) =>
+const ruleTrip = ({ trips }: Timetable, trip: number) =>
   trips.template[trip] >= 0 ? trips.template[trip] : trip;
 
 const fitsTrain = (plan: Timetable, end: RuleEnd, stop: number, trip: number) =>

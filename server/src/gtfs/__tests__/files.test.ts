@@ -45,6 +45,8 @@ test.each(
     tabs: eachCell(String, { delimiter: '\t' }),
     padding: eachCell((cell) => ` ${cell}  `),
     'times as a spreadsheet shows them': each((text) => text.replace(/\b0(\d:\d\d):00/g, '$1')),
+    'whole numbers with a point': eachCell((cell) => cell.replace(/^\d+$/, '$&.0')),
+    'headers in words': each((text) => text.replaceAll('_', ' ')),
     'accents as separate marks': each((text) => text.normalize('NFD')),
     'capital headers': rewritten(([header, ...rows]) => [header.map((name) => name.toUpperCase()), ...rows]),
     'other columns, in another order': rewritten((rows) => rows.map((row) => ['note', ...row.toReversed()])),

@@ -18,12 +18,9 @@ class StationRegister {
   addFile(gathered: { station: PlanStation; ids: string[] }[], file: number): PlanStation[] {
     const findNamesake = namesakeFinder(this.stations);
     return gathered.map(({ station, ids }) => {
-      const holder = this.#byId.get(station.id);
-      const isSame = holder && (nameKey(holder) === nameKey(station) || isClose(holder, station));
-      const known = isSame ? holder : findNamesake(station);
+      const known = this.#holderOf(station.id, station) ?? findNamesake(station);
       if (!known) {
-        // Some publishers deal the same ids anew with every file.
-        if (holder) station.id = `${station.id}~${file}`;
+        if (this.#byId.has(station.id)) station.id = `${station.id}~${file}`;
         this.#byId.set(station.id, station);
         this.stations.push(station);
       }
@@ -34,9 +31,15 @@ class StationRegister {
 
   addHistory(history: KnownStation[]): void {
     const findNamesake = namesakeFinder(this.stations);
-    const successors = history.map((known) => this.#byId.get(known.stationId) ?? findNamesake(known));
+    const successors = history.map((known) => this.#holderOf(known.stationId, known) ?? findNamesake(known));
     successors.forEach((station, index) => station && this.#lead(history[index].id, station));
     for (const { formerIds } of this.stations) formerIds?.sort();
+  }
+
+  /** Some publishers deal the same ids anew with every file, so an id counts only if name or position agree. */
+  #holderOf(id: string, spot: Spot): PlanStation | undefined {
+    const holder = this.#byId.get(id);
+    return holder && (nameKey(holder) === nameKey(spot) || isClose(holder, spot)) ? holder : undefined;
   }
 
   #lead(id: string, station: PlanStation): void {

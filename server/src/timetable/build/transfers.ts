@@ -1,8 +1,8 @@
-import { groupBy, Numbering } from '../../gtfs/columns';
+import { groupBy } from '../../gtfs/columns';
 import type { Stop } from '../../gtfs/stops';
 import type { Transfer, TransferEnd } from '../../gtfs/transfers';
 import type { RuleEnd, Timetable, TransferRule } from '../timetable';
-import { ANY, byPrecedence, isGeneral, ruleKey, ruleTrip } from '../transfer-rules';
+import { ANY, byPrecedence, isGeneral, ruleKey } from '../transfer-rules';
 import type { Draft } from './draft';
 
 /** Summed over both ends, this gives the order of GTFS; a platform then beats its station. */
@@ -58,7 +58,7 @@ function disputed(rules: TransferRule[], fileCount: number): TransferRule[] {
 }
 
 export function buildTransfers(draft: Draft): Timetable['transfers'] {
-  const { feeds, stations, trips, routes } = draft;
+  const { feeds, stations } = draft;
   const keyOf = ({ from }: TransferRule) => ruleKey(draft, from.station, from.stop, from.trip);
   const rules = feeds
     .flatMap((_, file) => rulesOfFile(draft, file))
@@ -70,14 +70,5 @@ export function buildTransfers(draft: Draft): Timetable['transfers'] {
   const particular = new Uint8Array(stations.length);
   for (const { station } of ends) particular[station] = 1;
 
-  const namedTrips = new Set(ends.map(({ trip }) => trip));
-  const namedRoutes = new Set(ends.map(({ routeId }) => routeId));
-  const groups = new Numbering<string | number>();
-  const group = trips.route.map((route, trip) => {
-    if (ends.length === 0) return 0;
-    if (namedTrips.has(ruleTrip(draft, trip))) return groups.indexOf(ruleTrip(draft, trip));
-    const { id } = routes[route];
-    return groups.indexOf(`${trips.file[trip]} ${namedRoutes.has(id) ? id : ''}`);
-  });
-  return { rules, keys: new Float64Array(rules.map(keyOf)), particular, group };
+  return { rules, keys: new Float64Array(rules.map(keyOf)), particular };
 }
