@@ -30,3 +30,19 @@ test('a link to nowhere offers the planner', async () => {
   expect(await screen.findByRole('tab', { name: 'Planner' })).toBeOnTheScreen();
   expect(app.pathname()).toBe('/');
 });
+
+test('a screen that throws is reported, and Retry brings the app back', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const fault = new Error('The clock stopped');
+  const now = jest.fn(() => {
+    throw fault;
+  });
+  const { crashes } = await renderApp('/', { clock: { now } });
+  expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeOnTheScreen();
+  expect(crashes.record).toHaveBeenCalledWith(fault);
+
+  now.mockImplementation(Date.now);
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  expect(await screen.findByRole('heading', { name: 'Where to?' })).toBeOnTheScreen();
+  logged.mockRestore();
+});

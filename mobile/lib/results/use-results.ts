@@ -1,6 +1,6 @@
 import type { JourneyQuery } from '@perron/domain/journey-query';
 import { JourneyPage } from '@perron/domain/planning';
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useApi } from '../api/use-api';
 import { joinPages } from './journey-list';
@@ -10,13 +10,17 @@ const REFRESH_PER_PAGE_MS = 30_000;
 
 export function useResults(query: JourneyQuery) {
   const api = useApi();
+  const client = useQueryClient();
+  const queryKey = ['results', query];
+  const cursorOf = (index: number) => client.getQueryData<InfiniteData<JourneyPage, string>>(queryKey)?.pageParams[index];
+
   return useInfiniteQuery({
-    queryKey: ['results', query],
-    queryFn: ({ pageParam: cursor, signal }) =>
-      api.post('/v1/journeys', JourneyPage, { body: { ...query, cursor }, signal }),
-    initialPageParam: undefined as string | undefined,
+    queryKey,
+    queryFn: ({ pageParam, signal }) => api.post('/v1/journeys', JourneyPage, { body: { ...query, cursor: pageParam || undefined }, signal }),
+    initialPageParam: '',
     getPreviousPageParam: (page) => page.earlier,
-    getNextPageParam: (page) => page.later,
+    // An empty page has no cursors, and a refresh that starts at one must still reach the pages after it.
+    getNextPageParam: (page, pages) => page.later ?? cursorOf(pages.length),
     select: joinPages,
     enabled: useIsFocused(),
     refetchInterval: ({ state }) => (state.data ? state.data.pages.length * REFRESH_PER_PAGE_MS : false),
