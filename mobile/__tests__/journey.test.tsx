@@ -43,7 +43,10 @@ test('shows a change with its minutes, and rides without live data as such', asy
 });
 
 test('staying seated is drawn as one ride, which allows bikes only if each part does', async () => {
-  const legs = [ride('IC 1', alder, '08:05', birch, '08:20', { bike: 'yes' }), ride('S 2', birch, '08:22', harbour, '08:50', { staySeated: true })];
+  const legs = [
+    ride('IC 1', alder, '08:05', birch, '08:20', { bike: 'yes' }),
+    ride('S 2', birch, '08:22', harbour, '08:50', { staySeated: true }),
+  ];
   await renderJourney(journeyOf(legs), { options: { bike: true } });
   expect(screen.getAllByRole('button', { name: /^Leave / })).toHaveLength(1);
   expect(screen.getByText('Stay on board: it continues as S 2')).toBeOnTheScreen();
@@ -52,8 +55,14 @@ test('staying seated is drawn as one ride, which allows bikes only if each part 
 });
 
 test('a step-free search shows yes or unknown at every train and station', async () => {
-  await renderJourney(journeyOf([ride('IC 1', alder, '08:05', harbour, '08:50', { stepFree: 'yes' })]), { options: { stepFree: true } });
-  expect(screen.getAllByText(/^Step-free:/).map(({ props }) => props.children)).toEqual(['Step-free: yes', 'Step-free: yes', 'Step-free: unknown']);
+  await renderJourney(journeyOf([ride('IC 1', alder, '08:05', harbour, '08:50', { stepFree: 'yes' })]), {
+    options: { stepFree: true },
+  });
+  expect(screen.getAllByText(/^Step-free:/).map(({ props }) => props.children)).toEqual([
+    'Step-free: yes',
+    'Step-free: yes',
+    'Step-free: unknown',
+  ]);
 });
 
 test('keeps itself up to date, announces only what changed, and leaves the stops unfolded', async () => {
@@ -68,12 +77,16 @@ test('keeps itself up to date, announces only what changed, and leaves the stops
   moved.legs[0].platformActual = '1';
   backend.on('POST /v1/journeys/refresh', () => page([moved]));
   await pass(30_000);
-  expect(announce.mock.calls.map(([text]) => text)).toEqual(['IC 215: Leave Alder at 08:00, 7 minutes late, expected 08:07, platform 1 instead of 4.']);
+  expect(announce.mock.calls.map(([text]) => text)).toEqual([
+    'IC 215: Leave Alder at 08:00, 7 minutes late, expected 08:07, platform 1 instead of 4.',
+  ]);
   expect(button('1 stop')).toBeExpanded();
 });
 
 test('a cancelled ride offers another journey', async () => {
-  const app = await renderJourney(journeyOf([ride('IC 1', alder, '08:05', harbour, '08:50', { cancelled: true })], { status: 'cancelled' }));
+  const app = await renderJourney(
+    journeyOf([ride('IC 1', alder, '08:05', harbour, '08:50', { cancelled: true })], { status: 'cancelled' }),
+  );
   expect(screen.getByText('IC 1 is cancelled.')).toBeOnTheScreen();
   await press('Find another journey');
   expect(app.pathname()).toBe('/results');
@@ -84,7 +97,12 @@ test('plans the return with the same options', async () => {
   const app = await renderJourney(lateJourney(), { options: { bike: true } });
   await press('Plan the return');
   await press('Plan');
-  expect(lastSearch(app)).toMatchObject({ from: { label: 'Harbour' }, to: { label: 'Alder' }, dateTime: at('11:00'), options: { bike: true } });
+  expect(lastSearch(app)).toMatchObject({
+    from: { label: 'Harbour' },
+    to: { label: 'Alder' },
+    dateTime: at('11:00'),
+    options: { bike: true },
+  });
 });
 
 test('shares as text', async () => {

@@ -39,7 +39,9 @@ test('"now" is the moment Plan is tapped, hours after the form was filled in', a
   await press('Swap From and To');
   app.clock.set(at('17:30'));
   await press('Plan');
-  expect(asked(app)).toMatchObject([{ from: { stationId: 'harbour' }, to: { stationId: 'alder' }, dateTime: at('17:30'), mode: 'depart' }]);
+  expect(asked(app)).toMatchObject([
+    { from: { stationId: 'harbour' }, to: { stationId: 'alder' }, dateTime: at('17:30'), mode: 'depart' },
+  ]);
   expect(spokenOptions()).toHaveLength(2);
 });
 
@@ -123,12 +125,20 @@ test('options are remembered, shown as a chip, and sent', async () => {
   await choose('To', 'Harbour');
   expect(button('Options: Via Birch, 15 min to change, Direct only, Slow walk, Step-free')).toBeOnTheScreen();
   await press('Plan');
-  expect(asked(app)[0].options).toEqual({ via: 'birch', minTransferMin: 15, maxTransfers: 0, walkSpeed: 3, stepFree: true });
+  expect(asked(app)[0].options).toEqual({
+    via: 'birch',
+    minTransferMin: 15,
+    maxTransfers: 0,
+    walkSpeed: 3,
+    stepFree: true,
+  });
 });
 
 describe('the place search', () => {
   test('shows stations at once, and asks for addresses only when typing pauses', async () => {
-    const { backend } = await renderApp('/', { backend: sampleBackend().on('GET /v1/places', () => ({ places: [QUAY] })) });
+    const { backend } = await renderApp('/', {
+      backend: sampleBackend().on('GET /v1/places', () => ({ places: [QUAY] })),
+    });
     await press(/^To:/);
     for (const typed of ['har', 'harb', 'harbo']) {
       type(typed);
@@ -141,7 +151,9 @@ describe('the place search', () => {
   });
 
   test('keeps its stations when addresses fail', async () => {
-    const { backend } = await renderApp('/', { backend: sampleBackend().on('GET /v1/places', () => NO_ANSWER) });
+    const { backend } = await renderApp('/', {
+      backend: sampleBackend().on('GET /v1/places', () => NO_ANSWER),
+    });
     await press(/^To:/);
     type('harb');
     expect(await screen.findByText('Addresses did not load.')).toBeOnTheScreen();
@@ -153,7 +165,9 @@ describe('the place search', () => {
 
   test('promises no addresses where the operator has none', async () => {
     const network = { ...NETWORK, features: { ...NETWORK.features, addresses: false } };
-    const { backend } = await renderApp('/', { backend: sampleBackend().on('GET /v1/network', () => network) });
+    const { backend } = await renderApp('/', {
+      backend: sampleBackend().on('GET /v1/network', () => network),
+    });
     await press(/^To:/);
     fireEvent.changeText(screen.getByRole('searchbox', { name: 'Station name or code' }), 'quay street');
     await pass(1000);
@@ -163,7 +177,9 @@ describe('the place search', () => {
 });
 
 test('home and a starred station are one tap away, also after a restart', async () => {
-  const first = await renderApp('/', { backend: sampleBackend().on('GET /v1/places', () => ({ places: [QUAY] })) });
+  const first = await renderApp('/', {
+    backend: sampleBackend().on('GET /v1/places', () => ({ places: [QUAY] })),
+  });
   await press(/^From:/);
   await press('Add Elm to favourites');
   await press('Set home');

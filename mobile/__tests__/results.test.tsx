@@ -8,7 +8,8 @@ import { pass, setOnline } from './support/render-app';
 
 const { alder, harbour } = STATIONS;
 const TOMORROW = '2027-05-12';
-const direct = (dep, arr, more, journey) => journeyOf([ride('IC 1', alder, dep, harbour, arr, more)], journey);
+const direct = (dep, arr, more, journey) =>
+  journeyOf([ride('IC 1', alder, dep, harbour, arr, more)], journey);
 const departures = () => spokenOptions().map((spoken) => spoken.slice(0, 5));
 
 test('each option is spoken as a sentence, and their number is announced', async () => {
@@ -19,7 +20,9 @@ test('each option is spoken as a sentence, and their number is announced', async
     '08:11 to 09:10, no live data, 59 minutes, 1 transfer, S 31, S 44. Leaves in 16 min.',
   ]);
   expect(screen.getByText('08:00')).toHaveStyle({ textDecorationLine: 'line-through' });
-  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith('2 journeys found', { queue: true });
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith('2 journeys found', {
+    queue: true,
+  });
 });
 
 test.each([
@@ -33,16 +36,34 @@ test.each([
 });
 
 test('marks cancellations, and tight and missed changes', async () => {
-  const withChange = (minutes, state) => ({ ...changingJourney(), id: state, changes: [{ stationId: 'birch', minutes, neededMin: 3, state }] });
-  await renderResults(() => page([direct('08:00', '08:30', { cancelled: true }, { status: 'cancelled' }), withChange(2, 'tight'), withChange(-4, 'missed')]));
-  for (const text of ['Cancelled', 'Only 2 min to change at Birch', 'Missed change', 'The change at Birch is missed by 4 min']) {
+  const withChange = (minutes, state) => ({
+    ...changingJourney(),
+    id: state,
+    changes: [{ stationId: 'birch', minutes, neededMin: 3, state }],
+  });
+  await renderResults(() =>
+    page([
+      direct('08:00', '08:30', { cancelled: true }, { status: 'cancelled' }),
+      withChange(2, 'tight'),
+      withChange(-4, 'missed'),
+    ]),
+  );
+  for (const text of [
+    'Cancelled',
+    'Only 2 min to change at Birch',
+    'Missed change',
+    'The change at Birch is missed by 4 min',
+  ]) {
     expect(await screen.findByText(text)).toBeOnTheScreen();
   }
 });
 
 test('a new day gets a divider, and an arrival on it "+1"', async () => {
   const overnight = direct('23:40', '00:20', { plannedArr: at('00:20', TOMORROW) });
-  const morning = direct('06:00', '06:40', { plannedDep: at('06:00', TOMORROW), plannedArr: at('06:40', TOMORROW) });
+  const morning = direct('06:00', '06:40', {
+    plannedDep: at('06:00', TOMORROW),
+    plannedArr: at('06:40', TOMORROW),
+  });
   const { backend } = await renderResults(() => page([overnight, morning]));
   expect(await screen.findByRole('heading', { name: 'Tomorrow' })).toBeOnTheScreen();
   expect(screen.getByText('+1')).toBeOnTheScreen();
@@ -55,7 +76,9 @@ test('a new day gets a divider, and an arrival on it "+1"', async () => {
 });
 
 test('Earlier and Later add pages, and show an option that comes twice once', async () => {
-  const [seven, eight, nine, ten] = ['07', '08', '09', '10'].map((hour) => direct(`${hour}:00`, `${hour}:30`));
+  const [seven, eight, nine, ten] = ['07', '08', '09', '10'].map((hour) =>
+    direct(`${hour}:00`, `${hour}:30`),
+  );
   const pages = {
     first: page([eight, ten], { earlier: 'before', later: 'after' }),
     before: page([seven], { later: 'first' }),
@@ -73,7 +96,11 @@ test('Earlier and Later add pages, and show an option that comes twice once', as
 });
 
 test('a refresh keeps the list after Earlier has found nothing', async () => {
-  await renderResults(({ body }) => (body.cursor ? page([], { notices: [{ code: 'no_service' }] }) : page([lateJourney()], { earlier: 'before' })));
+  await renderResults(({ body }) =>
+    body.cursor
+      ? page([], { notices: [{ code: 'no_service' }] })
+      : page([lateJourney()], { earlier: 'before' }),
+  );
   await press('Earlier');
   await pass(61_000);
   expect(departures()).toEqual(['08:07']);
@@ -114,8 +141,12 @@ test.each([
 
 test('names the option that is why nothing was found, and plans again without it', async () => {
   const blocked = page([], { notices: [{ code: 'no_service', blockedBy: ['maxTransfers'] }] });
-  await renderResults(({ body }) => (body.options.maxTransfers === 0 ? blocked : page([changingJourney()])), { options: { maxTransfers: 0, bike: true } });
-  expect(await screen.findByText('There are journeys without this search option: Direct only.')).toBeOnTheScreen();
+  await renderResults(({ body }) => (body.options.maxTransfers === 0 ? blocked : page([changingJourney()])), {
+    options: { maxTransfers: 0, bike: true },
+  });
+  expect(
+    await screen.findByText('There are journeys without this search option: Direct only.'),
+  ).toBeOnTheScreen();
   await press('Change options');
   await press('Any', 'radio');
   await press('Done');
@@ -123,7 +154,19 @@ test('names the option that is why nothing was found, and plans again without it
 });
 
 test('suggests another mode where the walk is over 2 km', async () => {
-  const notice = { code: 'walk_too_far', end: 'to', stationId: 'harbour', stationName: 'Harbour', distanceM: 5400 };
-  await renderResults(() => page([lateJourney()], { notices: [notice] }), { to: { type: 'address', label: 'The Lighthouse', lat: 52.35, lon: 5.2 } });
-  expect(await screen.findByText('Times stop at Harbour, 5.4 km from The Lighthouse. Take a bike, bus or taxi from there.')).toBeOnTheScreen();
+  const notice = {
+    code: 'walk_too_far',
+    end: 'to',
+    stationId: 'harbour',
+    stationName: 'Harbour',
+    distanceM: 7228,
+  };
+  await renderResults(() => page([lateJourney()], { notices: [notice] }), {
+    to: { type: 'address', label: 'The Lighthouse', lat: 52.35, lon: 5.2 },
+  });
+  const advice = 'Times stop at Harbour, 7.2 km from The Lighthouse. Take a bike, bus or taxi from there.';
+  expect(await screen.findByText(advice)).toBeOnTheScreen();
+  await press(/^08:07/);
+  expect(button('Share')).toBeOnTheScreen();
+  expect(screen.getByText(advice)).toBeOnTheScreen();
 });

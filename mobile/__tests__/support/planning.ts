@@ -14,12 +14,22 @@ export async function press(name, role = 'button') {
 
 /** What a screen reader says for each option on Results. */
 export const spokenOptions = () =>
-  screen.queryAllByRole('button', { name: /^\d\d:\d\d to \d\d:\d\d/ }).map(({ props }) => props.accessibilityLabel);
+  screen
+    .queryAllByRole('button', { name: /^\d\d:\d\d to \d\d:\d\d/ })
+    .map(({ props }) => props.accessibilityLabel);
 
-export const page = (journeys, more = {}) => ({ journeys, disruptions: [], notices: [], live: NETWORK.live, ...more });
+export const page = (journeys, more = {}) => ({
+  journeys,
+  disruptions: [],
+  notices: [],
+  live: NETWORK.live,
+  ...more,
+});
 
 /** Opens Results from Alder to Harbour, where `answer` plans. */
 export function renderResults(answer, query = {}) {
   const backend = sampleBackend().on('POST /v1/journeys', answer);
-  return renderApp(`/results?${new URLSearchParams(queryParams({ ...SAMPLE_QUERY, ...query }))}`, { backend });
+  return renderApp(`/results?${new URLSearchParams(queryParams({ ...SAMPLE_QUERY, ...query }))}`, {
+    backend,
+  });
 }

@@ -3,6 +3,7 @@ import { stationIdsOf } from '@perron/domain/journey-state';
 import type { PlannedJourney } from '@perron/domain/planning';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { farWalks } from '../../lib/journey/far-walks';
 import { useJourneyWords } from '../../lib/journey/journey-words';
 import { countdownOf } from '../../lib/journey/outlook';
 import { useJourneyNews } from '../../lib/journey/use-journey-news';
@@ -12,6 +13,7 @@ import { space } from '../../lib/theme';
 import { useNow } from '../../lib/use-now';
 import { Card, Screen, Spoken, ZoneNotice } from '../ui';
 import { CancellationNotice } from './CancellationNotice';
+import { FarWalkNotices } from './FarWalkNotices';
 import { JourneyLegs } from './JourneyLegs';
 import { JourneySummary } from './JourneySummary';
 import { MoreActions } from './MoreActions';
@@ -37,7 +39,7 @@ export function JourneyScreen({ query, journey, disruptions, notices, action, on
   return (
     <Screen
       title={title}
-      subtitle={`${subtitle} · ${words.format.day(words.day(journey), zoneOf(query.from.stationId))}`}
+      subtitle={`${words.format.day(words.day(journey), zoneOf(query.from.stationId))} · ${subtitle}`}
       onRefresh={onRefresh}
       footer={
         <View style={styles.buttons}>
@@ -53,6 +55,7 @@ export function JourneyScreen({ query, journey, disruptions, notices, action, on
       </Spoken>
       <CancellationNotice query={query} journey={journey} />
       {notices}
+      <FarWalkNotices query={query} notices={farWalks({ query, journey })} />
       <JourneyLegs query={query} journey={journey} disruptions={disruptions} />
       <ZoneNotice
         zones={[...new Set([...stationIdsOf(journey)].map(zoneOf))]}

@@ -22,11 +22,7 @@ export function JourneySummary({ journey, countdown, words, tag }: Props) {
   const [start, end] = outerStops(journey);
   const day = words.day(journey);
   const time = (stop: Stop) => <LiveTime {...stop} timeZone={words.zone(stop)} sinceDay={day} />;
-  const facts = [
-    words.format.duration(durationMin(journey)),
-    words.transfers(journey),
-    words.countdown(countdown),
-  ];
+  const facts = [words.transfers(journey), words.countdown(countdown)];
   return (
     <View>
       <Row style={styles.top}>
@@ -38,7 +34,8 @@ export function JourneySummary({ journey, countdown, words, tag }: Props) {
         <View style={styles.outlook}>{tag ?? <OutlookTag journey={journey} />}</View>
       </Row>
       <Text variant="small" color="muted">
-        {facts.filter(Boolean).join(' · ')}
+        <Text variant="smallLabel">{words.format.duration(durationMin(journey))}</Text>
+        {` · ${facts.filter(Boolean).join(' · ')}`}
       </Text>
     </View>
   );

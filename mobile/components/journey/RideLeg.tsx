@@ -46,7 +46,7 @@ export function RideLeg({ ride, trips, day, needs, above, below }: Props) {
       </StopRow>
 
       <RailLine above={track} below={track}>
-        <View accessible style={styles.train}>
+        <View accessible style={[styles.train, stops.length === 0 && styles.nonstop]}>
           <View style={styles.line}>
             <Icon name={RIDE_ICONS[ride.kind]} size="medium" />
             <Text variant="small" style={styles.words}>
@@ -103,6 +103,7 @@ export function RideLeg({ ride, trips, day, needs, above, below }: Props) {
 
 const styles = StyleSheet.create({
   train: { gap: space.sm, paddingVertical: space.xs },
+  nonstop: { paddingBottom: space.md },
   line: { flexDirection: 'row', gap: space.xs },
   words: { flex: 1 },
   fold: {

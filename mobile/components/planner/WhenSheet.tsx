@@ -1,7 +1,6 @@
 import { isPlannable } from '@perron/domain/journey-query';
 import { LIMITS } from '@perron/domain/limits';
 import { shiftDay } from '@perron/domain/time';
-import { Day } from '@perron/domain/values';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { instantOf, wallTime, zoneOfSearch, type Search, type When } from '../../lib/planner/search';
@@ -27,9 +26,7 @@ export function WhenSheet({ title, confirmLabel, search, onConfirm, onClose }: P
   const zone = zoneOfSearch({ ...search, mode }, useStations());
   const now = wallTime(nowMs, zone);
   const shown = at ?? now;
-  // A browser's fields can be half filled in.
-  const valid =
-    Day.safeParse(shown.day).success && shown.time !== '' && isPlannable(instantOf(at, zone, nowMs), nowMs);
+  const valid = isPlannable(instantOf(at, zone, nowMs), nowMs);
 
   function confirm() {
     onClose();

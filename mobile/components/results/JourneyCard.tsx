@@ -39,10 +39,12 @@ export function JourneyCard({ journey, disruptions, needs, countdown, words, onP
   return (
     <TappableCard aria-label={words.spokenSummary(journey, more)} onPress={onPress}>
       <JourneySummary journey={journey} countdown={countdown} words={words} />
-      <View style={styles.line}>
+      <Row spread>
         <StageStrip journey={journey} />
-        {boarding && !boarding.cancelled && <PlatformSign platforms={boarding} />}
-      </View>
+        {boarding && !boarding.cancelled && (
+          <PlatformSign platforms={boarding} caption={words.t('results.platform')} />
+        )}
+      </Row>
       {access.length > 0 && (
         <Row gap="xs">
           {access.map((each) => (

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../lib/format/use-format';
 import { optionLabels } from '../../lib/planner/search-options';
 import { useStations } from '../../lib/stations/use-stations';
+import { FarWalkNotices } from '../journey/FarWalkNotices';
 import { Announced, BlankState } from '../ui';
-import { FarWalkNotices } from './FarWalkNotices';
 
 interface Props {
   query: JourneyQuery;

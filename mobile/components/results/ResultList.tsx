@@ -14,8 +14,8 @@ import type { Results } from '../../lib/results/use-results';
 import { useStations } from '../../lib/stations/use-stations';
 import { space } from '../../lib/theme';
 import { useNow } from '../../lib/use-now';
+import { FarWalkNotices } from '../journey/FarWalkNotices';
 import { FreshnessNotice, Notice, SectionHeading, ZoneNotice } from '../ui';
-import { FarWalkNotices } from './FarWalkNotices';
 import { JourneyCard } from './JourneyCard';
 import { PageButton } from './PageButton';
 

@@ -10,7 +10,7 @@ import { Icon, RIDE_ICONS, Row, Text } from '../ui';
 export function StageStrip({ journey }: { journey: Journey }) {
   const styles = useStyles();
   return (
-    <Row gap="xs" style={styles.strip}>
+    <Row gap="xs">
       {stagesOf(journey).map((stage, position) => (
         <Fragment key={position}>
           {position > 0 && <Icon name="chevron-right" color="muted" size="small" />}
@@ -46,7 +46,6 @@ export function StageStrip({ journey }: { journey: Journey }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  strip: { flex: 1 },
   stage: { flexDirection: 'row', alignItems: 'center', minHeight: space.xl, maxWidth: '100%' },
   ride: {
     gap: space.xs,

@@ -7,16 +7,23 @@ interface Props {
   /** A call, a ride or a board's row. */
   platforms: Platforms;
   small?: boolean;
+  /** The word "Platform", where no column makes that plain. */
+  caption?: string;
 }
 
 /** Draws nothing where the feed names no platform. */
-export function PlatformSign({ platforms, small }: Props) {
+export function PlatformSign({ platforms, small, caption }: Props) {
   const styles = useStyles();
   const platform = platforms.platformActual ?? platforms.platformPlanned;
   if (!platform) return null;
   const changed = isPlatformChanged(platforms);
   return (
     <View style={styles.row}>
+      {caption ? (
+        <Text variant="caption" color="muted">
+          {caption}
+        </Text>
+      ) : null}
       {changed && (
         <Text variant="small" color="muted" struck figures>
           {platforms.platformPlanned}
@@ -32,7 +39,15 @@ export function PlatformSign({ platforms, small }: Props) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
+    maxWidth: '100%',
+    marginLeft: 'auto',
+  },
   sign: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -7,6 +7,10 @@ export type Track = 'ride' | 'faded' | 'walk';
 
 /** Holds "08:07" with its "+1". */
 const TIME_WIDTH = 72;
+/** Holds a long word. With less room than this, the platform moves under the name. */
+const PLACE_WIDTH = 104;
+/** With less room than this, as with large text, time and platform stand above the name. */
+const THREE_COLUMNS = 300;
 const LINE = 4;
 
 interface Props extends PropsWithChildren, Pick<ViewProps, 'onLayout'> {
@@ -26,27 +30,41 @@ interface Props extends PropsWithChildren, Pick<ViewProps, 'onLayout'> {
  */
 export function RailLine({ time, above, below, marker, trailing, onLayout, children }: Props) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const stacked = width / fontScale < THREE_COLUMNS;
   const faded = above !== 'ride' && below !== 'ride';
+  const timeColumn = (
+    <View aria-hidden style={[time ? styles.level : null, { minWidth: TIME_WIDTH * fontScale }]}>
+      {time}
+    </View>
+  );
+  const place = (
+    <View
+      style={[
+        styles.place,
+        marker && styles.level,
+        { flexBasis: stacked ? '100%' : PLACE_WIDTH * fontScale },
+      ]}
+    >
+      {children}
+    </View>
+  );
   return (
     <View style={styles.row} onLayout={onLayout}>
-      <View aria-hidden style={[time ? styles.level : null, { minWidth: TIME_WIDTH * fontScale }]}>
-        {time}
-      </View>
+      {!stacked && timeColumn}
       <View style={styles.track}>
         <View style={styles.upper}>{above && <Stretch track={above} />}</View>
         <View style={styles.lower}>{below && <Stretch track={below} />}</View>
         {marker && <View style={[styles.marker, styles[marker], faded && styles.fadedMarker]} />}
       </View>
       <View style={styles.body}>
-        <View style={[styles.place, marker && styles.level, { flexBasis: size.control * fontScale }]}>
-          {children}
-        </View>
+        {stacked ? timeColumn : place}
         {trailing ? (
           <View aria-hidden style={styles.level}>
             {trailing}
           </View>
         ) : null}
+        {stacked && place}
       </View>
     </View>
   );
@@ -61,7 +79,7 @@ const circle = (across: number) => ({ top: MIDDLE - across / 2, width: across, h
 
 const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row' },
-  level: { alignSelf: 'flex-start', justifyContent: 'center', minHeight: size.touch },
+  level: { alignSelf: 'flex-start', justifyContent: 'center', minHeight: size.touch, maxWidth: '100%' },
   track: { alignItems: 'center', width: space.md, marginRight: space.sm },
   upper: { position: 'absolute', top: 0, height: MIDDLE, maxHeight: '100%', width: LINE, overflow: 'hidden' },
   lower: { position: 'absolute', top: MIDDLE, bottom: 0, width: LINE, overflow: 'hidden' },
@@ -85,6 +103,12 @@ const useStyles = themedStyles((colors) => ({
   ring: { ...circle(space.md), borderWidth: LINE },
   dot: { ...circle(10), borderWidth: 2 },
   fadedMarker: { borderColor: colors.outline },
-  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: space.sm },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
   place: { flexGrow: 1, flexShrink: 1 },
 }));

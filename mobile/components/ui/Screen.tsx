@@ -56,11 +56,11 @@ export function Screen({
         <View style={[styles.column, styles.titleRow, tab && styles.tabTitleRow]}>
           {!tab && <IconButton icon="arrow-left" label={t('common.back')} onPress={goBack} />}
           <View style={styles.filling}>
-            <Text variant={tab ? 'display' : 'title'} level={1} numberOfLines={3}>
+            <Text variant={tab ? 'display' : 'title'} level={1} numberOfLines={subtitle ? 2 : 3}>
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="small" color="muted">
+              <Text variant="small" color="muted" numberOfLines={1}>
                 {subtitle}
               </Text>
             ) : null}
@@ -106,5 +106,5 @@ const useStyles = themedStyles((colors) => ({
     paddingTop: space.sm,
     paddingBottom: space.lg,
   },
-  footer: { gap: space.sm, padding: space.md, paddingTop: space.sm },
+  footer: { gap: space.sm, padding: space.md, borderTopWidth: 1, borderColor: colors.hairline },
 }));

@@ -2,6 +2,7 @@ import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 import { openStation } from '../../lib/navigation';
 import { useStations } from '../../lib/stations/use-stations';
+import { size, typography } from '../../lib/theme';
 import { Tappable } from './design-system/Tappable';
 import { Text } from './design-system/Text';
 
@@ -25,4 +26,7 @@ export function StationLink({ stationId, name, spoken, variant = 'label', ...tex
   );
 }
 
-const styles = StyleSheet.create({ link: { justifyContent: 'center' } });
+// The padding keeps a long name's first line level with its time and platform.
+const styles = StyleSheet.create({
+  link: { justifyContent: 'center', paddingVertical: (size.touch - typography.label.lineHeight) / 2 },
+});

@@ -20,13 +20,19 @@ test('contrast is measured as WCAG 2 does', () => {
 describe.each(Object.entries(palettes))('the %s theme', (_name, colors) => {
   const onEitherGround = (ink) => Math.min(contrast(ink, colors.paper), contrast(ink, colors.card));
 
-  test.each(['ink', 'muted', 'accentInk', 'link', 'onTime', 'late', 'critical', 'neutral'])('has readable %s text', (token) => {
-    expect(onEitherGround(colors[token].ink ?? colors[token])).toBeGreaterThanOrEqual(4.5);
-  });
+  test.each(['ink', 'muted', 'accentInk', 'link', 'onTime', 'late', 'critical', 'neutral'])(
+    'has readable %s text',
+    (token) => {
+      expect(onEitherGround(colors[token].ink ?? colors[token])).toBeGreaterThanOrEqual(4.5);
+    },
+  );
 
-  test.each(Object.entries(colors).filter(([, value]) => value.fill))('has readable text on %s', (_tone, { ink, fill }) => {
-    expect(contrast(ink, fill)).toBeGreaterThanOrEqual(4.5);
-  });
+  test.each(Object.entries(colors).filter(([, value]) => value.fill))(
+    'has readable text on %s',
+    (_tone, { ink, fill }) => {
+      expect(contrast(ink, fill)).toBeGreaterThanOrEqual(4.5);
+    },
+  );
 
   test('has visible edges on controls', () => {
     expect(onEitherGround(colors.outline)).toBeGreaterThanOrEqual(3);

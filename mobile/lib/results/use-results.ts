@@ -12,11 +12,13 @@ export function useResults(query: JourneyQuery) {
   const api = useApi();
   const client = useQueryClient();
   const queryKey = ['results', query];
-  const cursorOf = (index: number) => client.getQueryData<InfiniteData<JourneyPage, string>>(queryKey)?.pageParams[index];
+  const cursorOf = (index: number) =>
+    client.getQueryData<InfiniteData<JourneyPage, string>>(queryKey)?.pageParams[index];
 
   return useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam, signal }) => api.post('/v1/journeys', JourneyPage, { body: { ...query, cursor: pageParam || undefined }, signal }),
+    queryFn: ({ pageParam, signal }) =>
+      api.post('/v1/journeys', JourneyPage, { body: { ...query, cursor: pageParam || undefined }, signal }),
     initialPageParam: '',
     getPreviousPageParam: (page) => page.earlier,
     // An empty page has no cursors, and a refresh that starts at one must still reach the pages after it.

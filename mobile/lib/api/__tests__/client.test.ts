@@ -8,7 +8,12 @@ function clientOf(handler) {
   const backend = new MemoryBackend().on('GET /thing', handler);
   const api = createApi(backend, { installId: async () => 'install-1', language: () => 'nl' });
   const session = { token: 'secret-token', onLapsed: jest.fn() };
-  return { backend, api, session, call: (options) => api.get('/thing', Answer, options).catch((error) => error) };
+  return {
+    backend,
+    api,
+    session,
+    call: (options) => api.get('/thing', Answer, options).catch((error) => error),
+  };
 }
 
 test('sends the bearer token only while signed in', async () => {
@@ -17,7 +22,11 @@ test('sends the bearer token only while signed in', async () => {
   api.setSession(session);
   await call();
   expect(backend.requests[0].headers).not.toHaveProperty('Authorization');
-  expect(backend.requests[1].headers).toMatchObject({ Authorization: 'Bearer secret-token', 'X-Install-Id': 'install-1', 'Accept-Language': 'nl' });
+  expect(backend.requests[1].headers).toMatchObject({
+    Authorization: 'Bearer secret-token',
+    'X-Install-Id': 'install-1',
+    'Accept-Language': 'nl',
+  });
 });
 
 test.each([

@@ -14,7 +14,9 @@ const leaks = [
   Object.assign(new Error('Refused', { cause: 'ada@example.org' }), { journey: lateJourney() }),
   Object.assign(new Error(), { name: 'Harbour' }),
   Object.assign(new Error('12 Quay Street'), { message: 'changed after it was thrown' }),
-  Object.assign(new Error(), { stack: 'Error\n    at open (https://perron.example/journey?from=Alder:10:4)' }),
+  Object.assign(new Error(), {
+    stack: 'Error\n    at open (https://perron.example/journey?from=Alder:10:4)',
+  }),
   'ada@example.org',
   lateJourney(),
 ];

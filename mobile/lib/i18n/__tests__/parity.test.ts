@@ -2,7 +2,9 @@ import en from '../en';
 import nl from '../nl';
 
 const texts = (words, path = '') =>
-  Object.entries(words).flatMap(([key, value]) => (typeof value === 'string' ? [[path + key, value]] : texts(value, `${path}${key}.`)));
+  Object.entries(words).flatMap(([key, value]) =>
+    typeof value === 'string' ? [[path + key, value]] : texts(value, `${path}${key}.`),
+  );
 
 const placeholders = (words) =>
   Object.fromEntries(texts(words).map(([key, text]) => [key, [...new Set(text.match(/{{\w+/g))].sort()]));

@@ -43,7 +43,7 @@ export default {
     failed: 'Could not refresh · Last updated {{time}}',
     staleFeed: 'Live data is unavailable right now. Times are as planned.',
   },
-  otherZone: 'Times are local to the station, and differ from your phone’s clock.',
+  otherZone: 'Times are local to the station, not to your phone.',
   notStored: 'Your phone’s storage is full, so this lasts only until you close Perron.',
   failure: {
     title: 'That did not load',

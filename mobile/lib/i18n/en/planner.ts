@@ -24,6 +24,8 @@ export default {
     now: 'Now',
     date: 'Date',
     time: 'Time',
+    hour: 'Hour',
+    minute: 'Minute',
     localeWith24Hours: 'en-GB',
   },
   search: {

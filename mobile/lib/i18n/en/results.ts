@@ -5,6 +5,7 @@ export default {
   earlier: 'Earlier',
   later: 'Later',
   noMore: { earlier: 'No earlier journeys', later: 'No later journeys' },
+  platform: 'Platform',
   boardAt: 'Board at {{station}}, {{time}}',
   alternative: 'Alternative, offered because of live changes',
   disruption: 'Disruption on this journey',

@@ -46,7 +46,7 @@ export default {
     failed: 'Vernieuwen mislukt · Laatst bijgewerkt {{time}}',
     staleFeed: 'Er is nu geen live-informatie. Je ziet de geplande tijden.',
   },
-  otherZone: 'Je ziet de tijd op het station. Die wijkt af van de klok van je telefoon.',
+  otherZone: 'Je ziet de tijd van het station, niet die van je telefoon.',
   notStored: 'De opslag van je telefoon is vol. Dit blijft alleen bewaard tot je Perron sluit.',
   failure: {
     title: 'Laden is niet gelukt',

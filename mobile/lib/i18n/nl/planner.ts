@@ -26,6 +26,8 @@ export default {
     now: 'Nu',
     date: 'Datum',
     time: 'Tijd',
+    hour: 'Uur',
+    minute: 'Minuut',
     localeWith24Hours: 'nl-NL',
   },
   search: {

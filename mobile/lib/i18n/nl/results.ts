@@ -8,6 +8,7 @@ export default {
   earlier: 'Eerder',
   later: 'Later',
   noMore: { earlier: 'Geen eerdere reizen', later: 'Geen latere reizen' },
+  platform: 'Spoor',
   boardAt: 'Instappen op {{station}}, {{time}}',
   alternative: 'Alternatief vanwege de actuele situatie',
   disruption: 'Storing op deze reis',

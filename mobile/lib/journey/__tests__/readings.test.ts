@@ -1,4 +1,10 @@
-import { changingJourney, journeyOf, lateJourney, ride, SAMPLE_QUERY } from '@perron/dev-mobile/backend/sample-journeys';
+import {
+  changingJourney,
+  journeyOf,
+  lateJourney,
+  ride,
+  SAMPLE_QUERY,
+} from '@perron/dev-mobile/backend/sample-journeys';
 import { at, STATIONS } from '@perron/dev-mobile/backend/sample-network';
 import { toMs } from '@perron/domain/time';
 import { stationDirectory } from '../../stations/station-directory';
@@ -12,7 +18,9 @@ const direct = (more) => journeyOf([ride('IC 1', alder, '08:00', birch, '08:20',
 test('a journey is on time only when that is known of every ride', () => {
   const onTime = direct({ expectedDep: at('08:00'), expectedArr: at('08:21') });
   expect(outlookOf(onTime)).toBe('on_time');
-  expect(outlookOf(journeyOf([...onTime.legs, ride('S 2', birch, '08:30', harbour, '08:50')]))).toBe('partly_known');
+  expect(outlookOf(journeyOf([...onTime.legs, ride('S 2', birch, '08:30', harbour, '08:50')]))).toBe(
+    'partly_known',
+  );
   expect(outlookOf(direct())).toBe('unknown');
 });
 
@@ -34,7 +42,12 @@ test.each([
 });
 
 test('a journey is step-free only when its trains and its stations are known to be', () => {
-  const access = (journey, birchIs) => journeyAccess(journey, 'stepFree', stationDirectory([alder, { ...birch, stepFree: birchIs }], 'en', 'UTC'));
+  const access = (journey, birchIs) =>
+    journeyAccess(
+      journey,
+      'stepFree',
+      stationDirectory([alder, { ...birch, stepFree: birchIs }], 'en', 'UTC'),
+    );
   expect(access(direct({ stepFree: 'yes' }), 'yes')).toBe('yes');
   expect(access(direct({ stepFree: 'yes' }), 'unknown')).toBe('unknown');
   expect(access(direct(), 'yes')).toBe('unknown');
@@ -42,7 +55,10 @@ test('a journey is step-free only when its trains and its stations are known to 
 });
 
 describe('the way around a cancelled second ride', () => {
-  const planned = { query: { ...SAMPLE_QUERY, options: { via: 'birch', bike: true } }, journey: changingJourney() };
+  const planned = {
+    query: { ...SAMPLE_QUERY, options: { via: 'birch', bike: true } },
+    journey: changingJourney(),
+  };
 
   test('starts at the origin before setting out', () => {
     expect(detourQuery(planned, 1, toMs(at('07:00')))).toEqual({ ...planned.query, dateTime: at('08:11') });

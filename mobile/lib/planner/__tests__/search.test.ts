@@ -11,11 +11,15 @@ const stations = stationDirectory([...Object.values(STATIONS), overseas], 'en', 
 const [alder, birch, london] = [STATIONS.alder, STATIONS.birch, overseas].map(stationPlace);
 const door = { type: 'address', label: 'Quai d’Été 12, R&D = 100%', lat: -33.5, lon: 5.123456 };
 const nowMs = toMs(SAMPLE_NOW);
-const check = (search, atMs = nowMs) => checkSearch({ from: alder, to: birch, mode: 'depart', ...search }, {}, stations, atMs);
+const check = (search, atMs = nowMs) =>
+  checkSearch({ from: alder, to: birch, mode: 'depart', ...search }, {}, stations, atMs);
 
 describe('a search', () => {
   test.each([
-    [{ from: undefined, to: undefined }, { from: 'from_missing', to: 'to_missing' }],
+    [
+      { from: undefined, to: undefined },
+      { from: 'from_missing', to: 'to_missing' },
+    ],
     [{ to: alder }, { to: 'same_place' }],
     [{ from: door, to: { ...door, label: 'The same door' } }, { to: 'same_place' }],
     [{ from: london, to: { ...london, stationId: 'stp' } }, { to: 'same_place' }],
@@ -45,13 +49,19 @@ test.each([
   [{}, { to: door }],
   [{ to: alder }, { from: door }],
   [{ from: alder, to: birch }, { to: door }],
-  [{ from: door, to: birch }, { from: birch, to: door }],
+  [
+    { from: door, to: birch },
+    { from: birch, to: door },
+  ],
 ])('a favourite fills the field that makes sense', (search, expected) => {
   expect(withFavourite(search, door)).toEqual(expected);
 });
 
 describe('recent searches', () => {
-  const recent = (to, more) => ({ query: { from: alder, to, dateTime: SAMPLE_NOW, mode: 'depart', ...more }, usedAt: SAMPLE_NOW });
+  const recent = (to, more) => ({
+    query: { from: alder, to, dateTime: SAMPLE_NOW, mode: 'depart', ...more },
+    usedAt: SAMPLE_NOW,
+  });
 
   test('hold each route once, and ten at most', () => {
     const dozen = Array.from({ length: 12 }, (_, lat) => recent({ ...door, lat }));
@@ -61,13 +71,27 @@ describe('recent searches', () => {
 
   test('keep their time only while it is ahead', () => {
     const byNoon = recent(birch, { mode: 'arrive', dateTime: at('12:00') });
-    expect(searchAgain(byNoon, stations, nowMs)).toMatchObject({ mode: 'arrive', at: { day: SAMPLE_DAY, time: '12:00' } });
-    expect(searchAgain(byNoon, stations, toMs(at('12:01')))).toEqual({ from: alder, to: birch, mode: 'depart' });
+    expect(searchAgain(byNoon, stations, nowMs)).toMatchObject({
+      mode: 'arrive',
+      at: { day: SAMPLE_DAY, time: '12:00' },
+    });
+    expect(searchAgain(byNoon, stations, toMs(at('12:01')))).toEqual({
+      from: alder,
+      to: birch,
+      mode: 'depart',
+    });
   });
 });
 
 describe('a link', () => {
-  const options = { via: 'birch', minTransferMin: 10, maxTransfers: 0, walkSpeed: 3, stepFree: true, bike: true };
+  const options = {
+    via: 'birch',
+    minTransferMin: 10,
+    maxTransfers: 0,
+    walkSpeed: 3,
+    stepFree: true,
+    bike: true,
+  };
   const query = { from: door, to: london, dateTime: SAMPLE_NOW, mode: 'arrive', options };
 
   test('carries the whole search', () => {
@@ -78,7 +102,14 @@ describe('a link', () => {
     expect(queryFromParams({ ...queryParams(query), to: 'stp' }, stations).to).toEqual(london);
   });
 
-  test.each([{ to: 'nowhere' }, { to: undefined }, { from: '52,' }, { from: '95,5' }, { arrive: 'soon' }, { maxTransfers: 'x' }])('is refused with %j', (damage) => {
+  test.each([
+    { to: 'nowhere' },
+    { to: undefined },
+    { from: '52,' },
+    { from: '95,5' },
+    { arrive: 'soon' },
+    { maxTransfers: 'x' },
+  ])('is refused with %j', (damage) => {
     expect(queryFromParams({ ...queryParams(query), ...damage }, stations)).toBeUndefined();
   });
 });

@@ -16,7 +16,11 @@ async function load(client, queryKey, queryFn, options = keptOnDevice(2)) {
   await jest.advanceTimersByTimeAsync(2000);
 }
 
-const keysIn = (client) => client.getQueryCache().getAll().map(({ queryKey }) => queryKey.join(' '));
+const keysIn = (client) =>
+  client
+    .getQueryCache()
+    .getAll()
+    .map(({ queryKey }) => queryKey.join(' '));
 
 test('keeps the newest answers of each kind, and only those that ask for it', async () => {
   const client = await start();
