@@ -10,7 +10,18 @@ export function openPool(url: string, max = 10): pg.Pool {
   return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 }
 
-export const openDatabase = (url: string) => drizzle(openPool(url), { casing: 'snake_case' });
+export function openDatabase(url: string) {
+  const options = { casing: 'snake_case' } as const;
+  const db = drizzle(openPool(url), options);
+  // Drizzle never releases a connection on which `begin` fails, so each outage would shrink the pool for good.
+  db.transaction = async (work, config) => {
+    const client = await db.$client.connect();
+    return drizzle(client, options)
+      .transaction(work, config)
+      .finally(() => client.release());
+  };
+  return db;
+}
 
 /** Its pool is `$client`. */
 export type Database = ReturnType<typeof openDatabase>;
