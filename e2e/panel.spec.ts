@@ -259,6 +259,32 @@ test('shows markup as the text that was typed', async ({ page, server }) => {
   }
 });
 
+test('fits a phone, and has a state for loading and for a wrong address', async ({ page, server }) => {
+  await seedContent(server.context.db, new Date(at('06:00')));
+  await page.setViewportSize({ width: 360, height: 1400 });
+  await signInToPanel(page, server);
+  async function fits(name) {
+    await look(page, name);
+    expect(await page.evaluate(() => document.documentElement.scrollWidth), name).toBe(360);
+  }
+
+  await expect(page.getByRole('row')).toHaveCount(26);
+  await fits('panel-narrow-list');
+  await openStation(page, 'Gouda');
+  await fits('panel-narrow-station');
+  await page.getByRole('link', { name: 'Onderweg' }).click();
+  await expect(pageTitle(page)).toHaveText('Edit shop');
+  await fits('panel-narrow-shop');
+
+  await page.goto(`${server.url}/admin/#/shops/unknown`);
+  await expect(pageTitle(page)).toHaveText('Nothing here');
+  await fits('panel-not-found');
+  await page.route('**/v1/admin/disruptions*', () => undefined);
+  await openSection(page, 'Disruptions');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await fits('panel-loading');
+});
+
 test.describe('a station that has gone', () => {
   const OLD = 'nl:Old/50%';
   const timetable = new GtfsFeed().trip('IC1', 'Alder 08:00, Old 08:30, Birch 09:00');

@@ -18,6 +18,10 @@ export function readClockTime(typed: string): string | undefined {
   return exists ? `${String(dayHour).padStart(2, '0')}:${minute}` : undefined;
 }
 
+/** 24:00 reads as 00:00, but belongs to the next day. */
+export const isEndOfDay = (typed: string) =>
+  readClockTime(typed) === '00:00' && plain(typed).startsWith('24');
+
 /** "9-5" and "1-5 pm" may well mean the afternoon, where a 24-hour clock says the night. */
 function isAmbiguous(from: string, until: string): boolean {
   const areBareHours = /^[1-9]\d?$/.test(until) && /^\d{1,2}$/.test(from);
@@ -28,8 +32,7 @@ function isAmbiguous(from: string, until: string): boolean {
 function readSpan(typed: string): Times | undefined {
   const [from = '', until = '', ...more] = typed.trim().split(/ ?[-–—] ?| to /);
   const [open, close] = [readClockTime(from), readClockTime(until)];
-  const opensAtDayEnd = open === '00:00' && from.startsWith('24');
-  if (!open || !close || more.length > 0 || opensAtDayEnd || isAmbiguous(from, until)) return undefined;
+  if (!open || !close || more.length > 0 || isEndOfDay(from) || isAmbiguous(from, until)) return undefined;
   return { open, close };
 }
 

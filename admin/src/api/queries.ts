@@ -25,8 +25,9 @@ export function useRoutedRecord<Item extends RaRecord>() {
   const { id } = useParams<{ id: string }>();
   const { data, error, isFetchedAfterMount, refetch } = useGetOne<Item>(
     resource,
-    { id },
-    { refetchOnWindowFocus: false, refetchOnReconnect: false },
+    // `meta` keeps it apart from the rows that a list has put in the cache.
+    { id, meta: 'opened' },
+    { gcTime: 0, refetchOnWindowFocus: false, refetchOnReconnect: false },
   );
   return { record: isFetchedAfterMount ? data : undefined, error, refetch };
 }

@@ -29,7 +29,13 @@ export function History(filter: { recordId: string } | { stationId: string }) {
         {data.map((edit) => (
           <Box key={edit.id} component="li" sx={stop}>
             <Typography variant="body2">
-              <strong>{deedOf(edit)}</strong> {'stationId' in filter && titleOf(edit)}
+              {'stationId' in filter ? (
+                <>
+                  <strong>{titleOf(edit)}</strong> {deedOf(edit).toLowerCase()}
+                </>
+              ) : (
+                deedOf(edit)
+              )}
             </Typography>
             <Typography variant="caption" component="p" color="textSecondary">
               {when(edit.at)} · {edit.editor}

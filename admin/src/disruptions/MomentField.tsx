@@ -1,7 +1,8 @@
 import { Stack, TextField } from '@mui/material';
 import { useController } from 'react-hook-form';
-import { tidyTime } from '../shops/hours';
+import { useNetwork } from '../shell/network';
 import type { DisruptionValues } from './disruption-form';
+import { instantOf, toLocalTime } from './local-time';
 
 interface Props {
   name: 'start' | 'end';
@@ -19,6 +20,13 @@ export function MomentField({ name, label, hint }: Props) {
   } = useController<DisruptionValues, Props['name']>({ name });
   const { day, time } = value;
   const shared = { slotProps, error: Boolean(error) };
+  const { timeZone } = useNetwork();
+
+  /** Shows the moment as it will be saved: 24:00 as the next day, and an hour that the clocks skip as the next. */
+  function tidy() {
+    const instant = instantOf(value, timeZone);
+    if (instant) onChange(toLocalTime(instant, timeZone));
+  }
 
   return (
     <Stack direction="row" gap={2}>
@@ -38,7 +46,7 @@ export function MomentField({ name, label, hint }: Props) {
         autoComplete="off"
         value={time}
         onChange={({ target }) => onChange({ day, time: target.value })}
-        onBlur={() => tidyTime(time) !== time && onChange({ day, time: tidyTime(time) })}
+        onBlur={tidy}
         sx={{ maxWidth: 160 }}
       />
     </Stack>

@@ -1,5 +1,5 @@
-import { clockTime, localDay, localMoment, toInstant } from '@perron/domain/time';
-import { readClockTime } from '@perron/domain/typed-hours';
+import { clockTime, localDay, localMoment, shiftDay, toInstant } from '@perron/domain/time';
+import { isEndOfDay, readClockTime } from '@perron/domain/typed-hours';
 import { Day } from '@perron/domain/values';
 
 /** A date and a time as typed, on the network's clock. */
@@ -20,6 +20,6 @@ export function instantOf({ day, time, instant }: LocalTime, timeZone: string): 
   if (instant || (!day && !time.trim())) return instant;
   const clock = readClockTime(time);
   // While a year is being typed it reads 0002, then 0020.
-  const isWhole = clock && Day.safeParse(day).success && !day.startsWith('0');
-  return isWhole ? toInstant(localMoment(day, clock, timeZone)) : '';
+  const isWhole = clock && Day.safeParse(day).success && day.startsWith('2');
+  return isWhole ? toInstant(localMoment(isEndOfDay(time) ? shiftDay(day, 1) : day, clock, timeZone)) : '';
 }

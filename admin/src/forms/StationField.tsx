@@ -30,6 +30,8 @@ export function StationField({ name, label, hint, kept }: Props) {
       value={value || null}
       onChange={(_event, ids) => onChange(ids ?? '')}
       onBlur={onBlur}
+      // Enter is for choosing here; with no match it must not save a half-written form.
+      onKeyDown={(event) => event.key === 'Enter' && event.preventDefault()}
       options={chosen}
       filterOptions={(_chosen, { inputValue }) => stations.offer(inputValue).map(({ id }) => id)}
       getOptionKey={(id) => id}

@@ -1,5 +1,5 @@
 import CopyIcon from '@mui/icons-material/ContentCopy';
-import { Divider, IconButton, Menu, MenuItem } from '@mui/material';
+import { Button, Divider, Menu, MenuItem } from '@mui/material';
 import { MONDAY_FIRST } from '@perron/domain/opening-hours';
 import { useState } from 'react';
 import { DAY_NAMES } from '../words';
@@ -24,15 +24,21 @@ export function CopyDayMenu({ day, onCopy }: { day: number; onCopy(to: readonly 
 
   return (
     <>
-      <IconButton
+      <Button
+        size="small"
         aria-label={label}
-        title={label}
         aria-haspopup="menu"
+        startIcon={<CopyIcon />}
         onClick={(event) => setAnchor(event.currentTarget)}
       >
-        <CopyIcon fontSize="small" />
-      </IconButton>
-      <Menu anchorEl={anchor} open={Boolean(anchor)} onClose={() => setAnchor(undefined)}>
+        Copy
+      </Button>
+      <Menu
+        slotProps={{ paper: { role: 'dialog', 'aria-label': label } }}
+        anchorEl={anchor}
+        open={Boolean(anchor)}
+        onClose={() => setAnchor(undefined)}
+      >
         {Object.entries(GROUPS).map(([words, to]) => item(words, to))}
         <Divider component="li" />
         {MONDAY_FIRST.filter((other) => other !== day).map((other) => item(DAY_NAMES[other], [other]))}

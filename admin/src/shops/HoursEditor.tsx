@@ -1,6 +1,6 @@
 import AddIcon from '@mui/icons-material/Add';
 import CloseIcon from '@mui/icons-material/Close';
-import { FormHelperText, IconButton, OutlinedInput, Stack, Typography } from '@mui/material';
+import { Button, FormHelperText, IconButton, OutlinedInput, Stack, Typography } from '@mui/material';
 import type { ShopDraft } from '@perron/domain/editing';
 import { isAllDay, MONDAY_FIRST, SPANS_PER_DAY } from '@perron/domain/opening-hours';
 import { readClockTime } from '@perron/domain/typed-hours';
@@ -104,18 +104,20 @@ export function HoursEditor() {
                 </Typography>
               )}
             </Stack>
-            <IconButton
+            {spans.length > 0 && (
+              <CopyDayMenu day={day} onCopy={(to) => replace(copyDay(getValues('openingHours'), day, to))} />
+            )}
+            <Button
+              size="small"
               aria-label={`Add hours on ${name}`}
-              title={`Add hours on ${name}`}
+              startIcon={<AddIcon />}
               disabled={spans.length >= SPANS_PER_DAY}
               onClick={() =>
                 append({ day, open: '', close: '' }, { focusName: `openingHours.${fields.length}.open` })
               }
-              sx={{ color: 'secondary.main' }}
             >
-              <AddIcon />
-            </IconButton>
-            <CopyDayMenu day={day} onCopy={(to) => replace(copyDay(getValues('openingHours'), day, to))} />
+              Add
+            </Button>
           </Stack>
         );
       })}

@@ -40,7 +40,7 @@ export const ShopEditor = () => (
         </Section>
         <Section
           title="Opening hours"
-          hint="In the station’s own time. 22:00–02:00 runs past midnight, and 00:00–00:00 is all day."
+          hint="Station time. 22:00–02:00 runs past midnight; 00:00–00:00 is all day."
         >
           <HoursEditor />
         </Section>

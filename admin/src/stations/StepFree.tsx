@@ -55,11 +55,7 @@ export function StepFreeSection({ station }: { station: StationSummary }) {
         <FormControlLabel
           value="timetable"
           control={<Radio />}
-          label={
-            <>
-              As the timetable says <SecondLine>{WORDS[station.timetableStepFree]}</SecondLine>
-            </>
-          }
+          label={`As in the timetable: ${station.timetableStepFree}`}
         />
         {Availability.options.map((state) => (
           <FormControlLabel key={state} value={state} control={<Radio />} label={WORDS[state]} />

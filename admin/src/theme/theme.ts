@@ -34,7 +34,14 @@ function components({ card, ink, muted, link, accent, accentInk, outline, hairli
   const edge = `1px solid ${hairline}`;
   const focusRing = { outline: `2px solid ${accentInk}`, outlineOffset: 2 };
   return {
-    MuiCssBaseline: { styleOverrides: { 'a:focus-visible': focusRing, body: { overflowWrap: 'anywhere' } } },
+    MuiCssBaseline: {
+      styleOverrides: {
+        'a:focus-visible': focusRing,
+        body: { overflowWrap: 'anywhere' },
+        // Keeps a focused field clear of the bar with Save.
+        html: { scrollPaddingBottom: 112 },
+      },
+    },
     MuiTypography: { defaultProps: { variantMapping: { subtitle1: 'p', subtitle2: 'p' } } },
     MuiPaper: { styleOverrides: { root: { backgroundImage: 'none', border: edge } } },
     MuiCard: { styleOverrides: { root: { borderRadius: RADIUS.card } } },
@@ -53,6 +60,7 @@ function components({ card, ink, muted, link, accent, accentInk, outline, hairli
         },
         outlinedPrimary: { color: ink, borderColor: outline },
         textPrimary: { color: link },
+        sizeSmall: { ...size(14, 20), minHeight: 40, paddingInline: 10 },
       },
     },
     MuiIconButton: { styleOverrides: { root: { color: muted } } },
@@ -77,13 +85,28 @@ function components({ card, ink, muted, link, accent, accentInk, outline, hairli
     MuiTextField: { defaultProps: { fullWidth: true } },
     MuiOutlinedInput: { styleOverrides: { notchedOutline: { borderColor: outline } } },
     MuiInputBase: { styleOverrides: { input: { '&::placeholder': { color: muted, opacity: 1 } } } },
+    MuiFormLabel: { styleOverrides: { root: { '&.Mui-focused:not(.Mui-error)': { color: ink } } } },
+    MuiFormHelperText: { styleOverrides: { contained: { marginBottom: 6 } } },
+    MuiMenu: { styleOverrides: { paper: { borderColor: outline } } },
+    MuiMenuItem: { styleOverrides: { root: { '&&.Mui-focusVisible': { outlineOffset: -2 } } } },
+    MuiAutocomplete: {
+      styleOverrides: {
+        paper: { marginBlock: 4, borderColor: outline },
+        listbox: { '&& .Mui-focused': { backgroundColor: hairline } },
+      },
+    },
     MuiChip: { styleOverrides: { root: { borderRadius: RADIUS.tag }, deleteIcon: { color: muted } } },
     MuiDialog: { styleOverrides: { paper: { padding: 8, borderRadius: RADIUS.sheet } } },
     MuiDialogTitle: { defaultProps: { variant: 'h2' } },
     MuiSkeleton: { styleOverrides: { root: { backgroundColor: hairline } } },
     MuiTableCell: {
       styleOverrides: {
-        root: { padding: '14px 16px', borderBottom: edge, '&:first-of-type': { paddingLeft: 24 } },
+        root: {
+          padding: '14px 16px',
+          borderBottom: edge,
+          '&:first-of-type': { paddingLeft: 24 },
+          '&:last-of-type': { paddingRight: 24 },
+        },
         head: { color: muted, whiteSpace: 'nowrap' },
         alignRight: { fontVariantNumeric: 'tabular-nums' },
       },

@@ -75,7 +75,7 @@ function Rows({ blank, rowClick, children }: Pick<Props, 'blank' | 'rowClick' | 
       >
         {children}
       </DataTable>
-      <Pagination rowsPerPageOptions={[25, 100]} />
+      <Pagination rowsPerPageOptions={[]} />
     </>
   );
 }

@@ -53,7 +53,7 @@ export const Columns = ({ children, aside }: { children: ReactNode; aside: React
     <Stack flex={1} minWidth={0} gap={3}>
       {children}
     </Stack>
-    <Stack width={{ lg: 340 }} flexShrink={0} gap={3}>
+    <Stack position={{ lg: 'sticky' }} top={32} width={{ lg: 340 }} flexShrink={0} gap={3}>
       {aside}
     </Stack>
   </Stack>

@@ -16,13 +16,12 @@ import { stationSummaries } from './station-summaries';
 const hasContent = ({ facilityCount, shopCount }: StationSummary) => facilityCount + shopCount > 0;
 
 const STATES = {
-  current: (station: StationSummary) => !station.gone,
   empty: (station: StationSummary) => !station.gone && !hasContent(station),
   gone: (station: StationSummary) => station.gone,
 };
 
 const Listing = listQuery(['match', 'name', 'dailyDepartures', 'facilityCount', 'shopCount'], 'asc').extend({
-  state: z.enum(['current', 'empty', 'gone']).optional(),
+  state: z.enum(['empty', 'gone']).optional(),
 });
 
 const searchOf = perPlan((plan) => stationSearch(plan.stations));
