@@ -1,7 +1,8 @@
 import { runKey } from '../live/snapshot';
 import type { Option } from '../router/find-options';
+import { isLiveDuring } from '../router/live-periods';
 import type { Bookmark } from './cursor';
-import { driftAround, isLiveDuring } from './drift';
+import { driftAround } from './drift';
 import { compareRanks, Listed, otherSide } from './listed';
 import { ANY_TIME, optionsOf, SLOWER_SECONDS, type Search } from './search';
 

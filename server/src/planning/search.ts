@@ -3,7 +3,7 @@ import { toMs } from '@perron/domain/time';
 import type { Snapshot } from '../live/snapshot';
 import { findOptions, type Option, type OptionsQuery } from '../router/find-options';
 import type { Period } from '../router/network';
-import type { Wishes } from '../router/sweep';
+import type { Running, Wishes } from '../router/sweep';
 import { DAY_SECONDS } from '../timetable/calendar';
 import { findStation } from '../timetable/lookup';
 import type { Timetable } from '../timetable/timetable';
@@ -12,7 +12,6 @@ import { journeyEnd, knownStation, wholeWalk, type JourneyEnd, type TimedWalk } 
 
 /** An option that only saves changes may be this much slower. */
 export const SLOWER_SECONDS = 3600;
-const NO_LIVE_DATA: Snapshot['overlay'] = new Map();
 
 export const ANY_TIME: Period = { fromSec: -Infinity, untilSec: Infinity };
 
@@ -95,21 +94,16 @@ export type Sought = Pick<
   'departure' | 'arrival' | 'take' | 'count' | 'counts' | 'overrunSeconds'
 >;
 
-/** The options as the timetable has them, or as the trains are expected to run. */
-export function optionsOf(search: Search, times: 'planned' | 'expected', sought: Sought): Promise<Option[]> {
-  const { plan, overlay, editorial } = search.snapshot;
-  return findOptions(
-    { plan, overlay: times === 'planned' ? NO_LIVE_DATA : overlay, editorial },
-    {
-      origins: search.from.stations,
-      destinations: search.to.stations,
-      wishes: search.wishes,
-      slowerSeconds: SLOWER_SECONDS,
-      longestSeconds: longestSeconds(search),
-      ...sought,
-    },
-  );
-}
+export const optionsOf = (search: Search, running: Running, sought: Sought): Promise<Option[]> =>
+  findOptions(search.snapshot, {
+    origins: search.from.stations,
+    destinations: search.to.stations,
+    wishes: search.wishes,
+    running,
+    slowerSeconds: SLOWER_SECONDS,
+    longestSeconds: longestSeconds(search),
+    ...sought,
+  });
 
 /** Within the horizon, the option nearest to the asked time that can be travelled. */
 export async function nearestOption(search: Search): Promise<Option | undefined> {

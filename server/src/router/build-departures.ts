@@ -1,5 +1,5 @@
 import { inTurns } from './in-turns';
-import { ENDS, NEVER, NO_BOARDING, type Departures, type Network } from './network';
+import { NEVER, type Departures, type Network } from './network';
 
 /** Turns counts into running totals, in place, and gives the last. */
 function accumulate(counts: Int32Array): number {
@@ -13,27 +13,24 @@ export async function buildDepartures({
   fromSec,
   untilSec,
   placeCount,
-  events: { place, departure, flags },
+  events: { place, departure },
 }: Pick<Network, 'fromSec' | 'untilSec' | 'placeCount' | 'events'>): Promise<Departures> {
-  const lastSecond = untilSec - fromSec;
-  const departs = (event: number) =>
-    (flags[event] & (NO_BOARDING | ENDS)) === 0 && departure[event] >= 0 && departure[event] <= lastSecond;
+  // No search boards outside the frame, so events there need no order among themselves.
+  const afterFrame = untilSec - fromSec + 2;
+  const secondOf = (event: number) => Math.min(afterFrame, Math.max(0, departure[event] + 1));
 
-  const nextBySecond = new Int32Array(lastSecond + 2);
+  const nextBySecond = new Int32Array(afterFrame + 2);
   const first = new Int32Array(placeCount + 1).fill(1, 1);
   await inTurns(place.length, (from, until) => {
     for (let event = from; event < until; event++) {
-      if (!departs(event)) continue;
-      nextBySecond[departure[event] + 1]++;
+      nextBySecond[secondOf(event) + 1]++;
       first[place[event] + 1]++;
     }
   });
 
   const byTime = new Int32Array(accumulate(nextBySecond));
   await inTurns(place.length, (from, until) => {
-    for (let event = from; event < until; event++) {
-      if (departs(event)) byTime[nextBySecond[departure[event]]++] = event;
-    }
+    for (let event = from; event < until; event++) byTime[nextBySecond[secondOf(event)]++] = event;
   });
 
   const time = new Int32Array(accumulate(first)).fill(-NEVER);

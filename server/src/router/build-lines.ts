@@ -1,12 +1,24 @@
-import { groupRows } from '../gtfs/columns';
+import { groupRows, type Grouping } from '../gtfs/columns';
+import { remembered } from '../live/remembered';
 import { inTurns } from './in-turns';
-import { COMES_THROUGH, NEVER, type Lines, type Network } from './network';
+import { COMES_THROUGH, NEVER, type Network } from './network';
 
-type Timed = Pick<Network, 'placeCount' | 'runs' | 'events' | 'seats'>;
+export type Timed = Pick<Network, 'placeCount' | 'runs' | 'events' | 'seats'>;
 
-/** Sorts the runs into lines, and finds the fewest seconds in which any of them gets to each visit. */
-async function gatherLines({ runs: { trip, firstEvent }, events: { place, arrival, departure } }: Timed) {
-  const lineOfRun = new Int32Array(trip.length);
+/** A line is a sequence of places that some run follows. */
+export interface Lines {
+  lineOfRun: Int32Array;
+  /** By line. An index into `places.rows` is a visit. */
+  places: Grouping;
+  /** By visit: the fewest seconds in which any run gets there from the place before; NEVER at the first. */
+  hopSeconds: Int32Array;
+}
+
+export async function buildLines({
+  runs: { firstEvent },
+  events: { place, arrival, departure },
+}: Timed): Promise<Lines> {
+  const lineOfRun = new Int32Array(firstEvent.length - 1);
   const lineByHash = new Map<number, number>();
   const first = [0];
   const places = new Int32Array(place.length);
@@ -33,7 +45,7 @@ async function gatherLines({ runs: { trip, firstEvent }, events: { place, arriva
     return line;
   }
 
-  await inTurns(trip.length, (from, until) => {
+  await inTurns(lineOfRun.length, (from, until) => {
     for (let run = from; run < until; run++) {
       lineOfRun[run] = lineOf(firstEvent[run], firstEvent[run + 1]);
       let visit = first[lineOfRun[run]] + 1;
@@ -42,64 +54,43 @@ async function gatherLines({ runs: { trip, firstEvent }, events: { place, arriva
       }
     }
   });
-  const rows = places.slice(0, first.at(-1));
-  return { lineOfRun, hopSeconds, places: { first: Int32Array.from(first), rows } };
+  return {
+    lineOfRun,
+    hopSeconds,
+    places: { first: Int32Array.from(first), rows: places.subarray(0, first.at(-1)) },
+  };
 }
 
-function formerLines({ events, seats }: Timed, lineOfRun: Int32Array, lineCount: number) {
-  const pairs = new Set<number>();
+export async function buildHops(
+  { placeCount, events, seats }: Timed,
+  { places, hopSeconds }: Lines,
+): Promise<Grouping> {
+  const visits = groupRows(places.rows, placeCount);
+  // The feed may join a run to one that starts somewhere else.
+  const leaps = new Map<number, number[]>();
   for (const [event, formerEvents] of seats) {
-    if (!(events.flags[event] & COMES_THROUGH)) continue;
-    const line = lineOfRun[events.run[event]];
-    for (const former of formerEvents) pairs.add(line * lineCount + lineOfRun[events.run[former]]);
+    if ((events.flags[event] & COMES_THROUGH) === 0) continue;
+    for (const former of formerEvents)
+      remembered(leaps, events.place[event], (): number[] => []).push(events.place[former]);
   }
-  const joins = [...pairs];
-  const lines = Int32Array.from(joins, (join) => Math.floor(join / lineCount));
-  const { first, rows } = groupRows(lines, lineCount);
-  return { first, rows: rows.map((index) => joins[index] % lineCount) };
-}
 
-async function quickestHops(
-  { places, lineOfVisit, visits, former }: Omit<Lines, 'hops'>,
-  seconds: Int32Array,
-) {
-  const first = new Int32Array(visits.first.length);
+  const first = new Int32Array(placeCount + 1);
   const rows: number[] = [];
-  const slotOf = new Int32Array(first.length).fill(-1);
-
-  function addHop(from: number, to: number, hopSeconds: number) {
-    if (slotOf[from] < first[to]) slotOf[from] = rows.push(from, hopSeconds) - 1;
-    else rows[slotOf[from]] = Math.min(rows[slotOf[from]], hopSeconds);
+  const slotOf = new Int32Array(placeCount).fill(-1);
+  function addHop(from: number, to: number, seconds: number) {
+    if (slotOf[from] < first[to]) slotOf[from] = rows.push(from, seconds) - 1;
+    else rows[slotOf[from]] = Math.min(rows[slotOf[from]], seconds);
   }
 
-  await inTurns(first.length - 1, (from, until) => {
+  await inTurns(placeCount, (from, until) => {
     for (let place = from; place < until; place++) {
       for (let index = visits.first[place]; index < visits.first[place + 1]; index++) {
         const visit = visits.rows[index];
-        const line = lineOfVisit[visit];
-        if (visit > places.first[line]) {
-          addHop(places.rows[visit - 1], place, seconds[visit]);
-          continue;
-        }
-        for (let join = former.first[line]; join < former.first[line + 1]; join++) {
-          addHop(places.rows[places.first[former.rows[join] + 1] - 1], place, 0);
-        }
+        if (hopSeconds[visit] < NEVER) addHop(places.rows[visit - 1], place, hopSeconds[visit]);
       }
+      for (const former of leaps.get(place) ?? []) addHop(former, place, 0);
       first[place + 1] = rows.length;
     }
   });
   return { first, rows: Int32Array.from(rows) };
-}
-
-export async function buildLines(timed: Timed): Promise<Lines> {
-  const { places, lineOfRun, hopSeconds } = await gatherLines(timed);
-  const lineCount = places.first.length - 1;
-  const lineOfVisit = new Int32Array(places.rows.length);
-  for (let line = 0; line < lineCount; line++) {
-    lineOfVisit.fill(line, places.first[line], places.first[line + 1]);
-  }
-  const visits = groupRows(places.rows, timed.placeCount);
-  const former = formerLines(timed, lineOfRun, lineCount);
-  const hops = await quickestHops({ places, lineOfVisit, visits, former }, hopSeconds);
-  return { places, lineOfVisit, visits, former, hops };
 }

@@ -1,9 +1,11 @@
+import { remembered } from '../live/remembered';
 import { runKey } from '../live/snapshot';
 import { findStation, plannedStop } from '../timetable/lookup';
 import { onwardRuns } from '../timetable/through-runs';
 import { ALIGHTS, BOARDS, NO } from '../timetable/timetable';
+import { buildCorridors } from './build-corridors';
 import { buildDepartures } from './build-departures';
-import { buildLines } from './build-lines';
+import { buildHops, buildLines } from './build-lines';
 import { inTurns } from './in-turns';
 import {
   COMES_THROUGH,
@@ -67,7 +69,7 @@ async function buildEvents(schedule: Schedule, frame: Frame, runs: TimedRun[], f
     stop: new Int32Array(count),
     arrival: new Int32Array(count),
     departure: new Int32Array(count),
-    flags: new Uint8Array(count),
+    flags: new Uint16Array(count),
     run: new Int32Array(count),
     position: new Uint16Array(count),
   };
@@ -81,7 +83,8 @@ async function buildEvents(schedule: Schedule, frame: Frame, runs: TimedRun[], f
     const run = runs[index];
     const { trip, day, calls, firstCall, lastCall } = run;
     const origin = toFrameTime(frame, run.originSec);
-    const lacks =
+    const ofRun =
+      run.version |
       (plan.trips.stepFree[trip] === NO ? TRAIN_HAS_STEPS : 0) |
       (plan.trips.bike[trip] === NO ? NO_BIKES : 0);
     const lastEvent = firstEvent[index + 1] - 1;
@@ -97,7 +100,7 @@ async function buildEvents(schedule: Schedule, frame: Frame, runs: TimedRun[], f
       arrival[event] = origin + direction * calls.arrival[call];
       departure[event] = origin + direction * calls.departure[call];
       events.flags[event] =
-        lacks | steps[stop] | (allows & boards ? 0 : NO_BOARDING) | (allows & alights ? 0 : NO_ALIGHTING);
+        ofRun | steps[stop] | (allows & boards ? 0 : NO_BOARDING) | (allows & alights ? 0 : NO_ALIGHTING);
       events.run[event] = index;
       events.position[event] = call - firstCall;
       event += direction;
@@ -111,12 +114,17 @@ async function buildEvents(schedule: Schedule, frame: Frame, runs: TimedRun[], f
   return events;
 }
 
-async function joinSeats({ plan, mirrored, runs, events }: Omit<Network, 'seats' | 'departures' | 'lines'>) {
+async function joinSeats({
+  plan,
+  mirrored,
+  runs,
+  events,
+}: Pick<Network, 'plan' | 'mirrored' | 'runs' | 'events'>) {
   const { trip, day, firstEvent } = runs;
   const joinsByKey = new Map<number, number[]>();
   const seats = new Map<number, number[]>();
   const append = (lists: Map<number, number[]>, key: number, item: number) =>
-    lists.get(key)?.push(item) ?? lists.set(key, [item]);
+    remembered(lists, key, (): number[] => []).push(item);
 
   await inTurns(trip.length, (from, until) => {
     for (let run = from; run < until; run++) {
@@ -148,9 +156,11 @@ export async function buildNetwork(schedule: Schedule, frame: Frame): Promise<Ne
   const runs = await indexRuns(timedRuns);
   const events = await buildEvents(schedule, frame, timedRuns, runs.firstEvent);
   const placeCount = plan.stations.length + plan.passingPoints.length;
-  const bare = { plan, mirrored, fromSec, untilSec, placeCount, runs, events };
-  const seats = await joinSeats(bare);
-  const departures = await buildDepartures(bare);
-  const lines = await buildLines({ placeCount, runs, events, seats });
-  return { plan, mirrored, fromSec, untilSec, placeCount, runs, events, seats, departures, lines };
+  const seats = await joinSeats({ plan, mirrored, runs, events });
+  const departures = await buildDepartures({ fromSec, untilSec, placeCount, events });
+  const timed = { placeCount, runs, events, seats };
+  const lines = await buildLines(timed);
+  const hops = await buildHops(timed, lines);
+  const corridors = await buildCorridors(timed, lines);
+  return { plan, mirrored, fromSec, untilSec, placeCount, runs, events, seats, departures, hops, corridors };
 }

@@ -3,7 +3,7 @@ import { fromFrameTime, NEVER, toFrameTime, type Network, type Period } from './
 import { networkFor } from './networks';
 import type { Schedule } from './runs-within';
 import { Starts } from './starts';
-import { Sweep, type Wishes } from './sweep';
+import { Sweep, type Running, type Wishes } from './sweep';
 import { trace, type RideSpan } from './trace';
 
 /** A journey that no other beats on departure, arrival and changes. Its times include the walks at its ends. */
@@ -18,6 +18,7 @@ export interface OptionsQuery {
   origins: End[];
   destinations: End[];
   wishes: Wishes;
+  running: Running;
   /** A journey outside these periods is not given, but it still beats the worse ones inside them. */
   departure: Period;
   arrival: Period;
@@ -44,7 +45,7 @@ function inFrame(network: Network, { fromSec, untilSec }: Period) {
   return { earliest: Math.min(a, b) | 0, latest: Math.max(a, b) | 0 };
 }
 
-/** Lowers the limits to what is worth finding from this start, and tells whether anything is. */
+/** Lowers the limits to what is worth finding from this start. */
 function narrow(sweep: Sweep, query: OptionsQuery, found: Times[], start: number): void {
   sweep.tighten(1, start + query.longestSeconds + 1);
   for (const quick of found) {
@@ -74,7 +75,7 @@ function search(network: Network, query: OptionsQuery, departure: Period, arriva
   /** Narrows as options are counted. */
   const departures = mirrored ? goalTimes : startTimes;
 
-  const sweep = new Sweep(network, goalEnds, query.wishes, goalTimes.latest);
+  const sweep = new Sweep(network, goalEnds, query.wishes, query.running, goalTimes.latest);
   const starts = new Starts(sweep, startEnds, goalTimes.latest);
   const nodeShift = sweep.via >= 0 ? network.placeCount : 0;
   let fewestTrains = MOST_TRAINS + 1;

@@ -41,12 +41,19 @@ export async function findWayOn(schedule: Schedule, query: WayOnQuery): Promise<
   const { aboard, period } = query;
   const network = await networkFor(schedule, { mirrored: false, ...period });
   const { runs, events } = network;
-  const run = runs.trip.findIndex((trip, index) => trip === aboard.trip && runs.day[index] === aboard.day);
+  // A run's expected copy stands after its planned one.
+  const run = runs.trip.findLastIndex((trip, index) => trip === aboard.trip && runs.day[index] === aboard.day);
   if (run < 0) return undefined;
   const boarding = eventAt(network, run, aboard.from);
   if (events.flags[boarding] & ENDS) return undefined;
 
-  const sweep = new Sweep(network, query.destinations, query.wishes, toFrameTime(network, period.untilSec));
+  const sweep = new Sweep(
+    network,
+    query.destinations,
+    query.wishes,
+    'expected',
+    toFrameTime(network, period.untilSec),
+  );
   if (aboard.to !== undefined) endRideAt(sweep, eventAt(network, run, aboard.to));
   const start = { boardings: [boarding], notBefore: toFrameTime(network, query.nowSec), walkM: () => 0 };
   const soonest = sweep.explore(start.boardings, start.notBefore).at(-1);

@@ -1,10 +1,15 @@
 import { LIMITS } from '@perron/domain/limits';
 import FlatQueue from 'flatqueue';
+import { LRUCache } from 'lru-cache';
+import { remembered } from '../live/remembered';
+import { derived } from '../timetable/per-plan';
 import type { ChangeTable } from './change-table';
-import { NEVER, type Network } from './network';
+import { ENDS, NEVER, NO_ALIGHTING, type Network } from './network';
 
 export const MOST_TRAINS = LIMITS.transfers + 1;
 const TOO_MANY = MOST_TRAINS + 1;
+/** A table for every station would grow with the square of their number. */
+const GOALS_KEPT = 512;
 
 /** A station at which a journey may start or end, with the walk between it and the traveller's own end. */
 export interface End {
@@ -20,14 +25,16 @@ export interface End {
 export interface LowerBounds {
   seconds: Int32Array;
   trains: Uint8Array;
+  /** Every time at which a train brings someone to the goal, rising, after one that is before all others. */
+  goalTimes: Int32Array;
 }
 
 const queue = new FlatQueue<number>();
 
 /** Dijkstra's search back from the goals, over each hop's quickest train. Waits and walks count for nothing. */
-function fewestSeconds({ plan, lines }: Network, walks: ChangeTable, goals: End[], seconds: Int32Array) {
-  const { first, rows } = lines.hops;
-  seconds.fill(NEVER);
+function fewestSeconds({ plan, placeCount, hops }: Network, walks: ChangeTable, goals: End[]) {
+  const { first, rows } = hops;
+  const seconds = new Int32Array(placeCount).fill(NEVER);
   for (const goal of goals) queue.push(goal.station, (seconds[goal.station] = goal.seconds));
   while (queue.length > 0) {
     const known = queue.peekValue() ?? 0;
@@ -42,62 +49,82 @@ function fewestSeconds({ plan, lines }: Network, walks: ChangeTable, goals: End[
       if (known < seconds[walks.to[link]]) queue.push(walks.to[link], (seconds[walks.to[link]] = known));
     }
   }
+  return seconds;
 }
 
-/** A breadth-first search back from the goals, a line at a time. */
-function fewestTrains({ plan, lines }: Network, walks: ChangeTable, goals: End[], trains: Uint8Array) {
-  const { places, lineOfVisit, visits, former } = lines;
-  /** By line: its first visit from which no goal is known to be reached. */
-  const unseen = places.first.slice();
+/** A breadth-first search from the goals, a corridor at a time. */
+function fewestTrains({ plan, placeCount, corridors }: Network, walks: ChangeTable, goals: End[]) {
+  const { places, byPlace } = corridors;
+  const trains = new Uint8Array(placeCount).fill(TOO_MANY);
+  const isRidden = new Uint8Array(places.first.length);
+  const isBoarded = new Uint8Array(placeCount);
   const found = goals.map(({ station }) => station);
-  trains.fill(TOO_MANY);
   for (const station of found) trains[station] = 0;
 
-  const mark = (place: number, count: number) => {
-    if (trains[place] <= count) return;
-    trains[place] = count;
-    found.push(place);
-  };
-  const rideTo = (line: number, end: number, count: number) => {
-    const start = unseen[line];
-    if (start >= end) return;
-    unseen[line] = end;
-    for (let visit = start; visit < end; visit++) {
-      const place = places.rows[visit];
-      mark(place, count);
-      if (place >= plan.stations.length) continue;
-      for (let link = walks.first[place]; link < walks.first[place + 1]; link++) mark(walks.to[link], count);
-    }
-    if (start > places.first[line]) return;
-    for (let join = former.first[line]; join < former.first[line + 1]; join++) {
-      rideTo(former.rows[join], places.first[former.rows[join] + 1], count);
-    }
-  };
-
-  for (const place of found) {
-    if (trains[place] === MOST_TRAINS) break;
-    for (let index = visits.first[place]; index < visits.first[place + 1]; index++) {
-      rideTo(lineOfVisit[visits.rows[index]], visits.rows[index], trains[place] + 1);
+  for (let next = 0; next < found.length && trains[found[next]] < MOST_TRAINS; next++) {
+    const count = trains[found[next]] + 1;
+    for (let index = byPlace.first[found[next]]; index < byPlace.first[found[next] + 1]; index++) {
+      const corridor = byPlace.rows[index];
+      if (isRidden[corridor]) continue;
+      isRidden[corridor] = 1;
+      for (let visit = places.first[corridor]; visit < places.first[corridor + 1]; visit++) {
+        const place = places.rows[visit];
+        if (isBoarded[place]) continue;
+        isBoarded[place] = 1;
+        if (place >= plan.stations.length) trains[place] = count;
+        else markAround(walks, place, count, trains, found);
+      }
     }
   }
+  return trains;
+}
+
+function markAround(walks: ChangeTable, station: number, count: number, trains: Uint8Array, found: number[]) {
+  for (let link = walks.first[station]; link < walks.first[station + 1]; link++) {
+    if (trains[walks.to[link]] <= count) continue;
+    trains[walks.to[link]] = count;
+    found.push(walks.to[link]);
+  }
+}
+
+function goalTimes({ departures: { first, event }, events }: Network, goals: End[]) {
+  const times = [-NEVER - 1];
+  for (const { station, seconds } of goals) {
+    for (let index = first[station] + 1; index < first[station + 1]; index++) {
+      const isArrival = event[index] > 0 && (events.flags[event[index] - 1] & ENDS) === 0;
+      if (isArrival && (events.flags[event[index]] & NO_ALIGHTING) === 0)
+        times.push(events.arrival[event[index]] + seconds);
+    }
+  }
+  return new Int32Array(times).sort();
+}
+
+const boundsKept = derived((_network: Network) => new LRUCache<string, LowerBounds>({ max: GOALS_KEPT }));
+
+function boundsTo(network: Network, walks: ChangeTable, goals: End[]) {
+  const key = goals.map(({ station, seconds }) => `${station}+${seconds}`).join();
+  return remembered<string, LowerBounds>(boundsKept(network), key, () => ({
+    seconds: fewestSeconds(network, walks, goals),
+    trains: fewestTrains(network, walks, goals),
+    goalTimes: goalTimes(network, goals),
+  }));
 }
 
 export function lowerBounds(network: Network, walks: ChangeTable, goals: End[], via?: number): LowerBounds {
-  const { placeCount } = network;
-  const seconds = new Int32Array(via === undefined ? placeCount : 2 * placeCount);
-  const trains = new Uint8Array(seconds.length);
-  fewestSeconds(network, walks, goals, seconds);
-  fewestTrains(network, walks, goals, trains);
-  if (via === undefined) return { seconds, trains };
+  const toGoal = boundsTo(network, walks, goals);
+  if (via === undefined) return toGoal;
 
-  const stopover = [{ station: via, seconds: 0, distanceM: 0 }];
-  fewestSeconds(network, walks, stopover, seconds.subarray(placeCount));
-  fewestTrains(network, walks, stopover, trains.subarray(placeCount));
-  for (let node = placeCount; node < seconds.length; node++) {
-    seconds[node] += seconds[via];
+  const { placeCount } = network;
+  const toVia = boundsTo(network, walks, [{ station: via, seconds: 0, distanceM: 0 }]);
+  const seconds = new Int32Array(2 * placeCount);
+  const trains = new Uint8Array(2 * placeCount);
+  seconds.set(toGoal.seconds);
+  trains.set(toGoal.trains);
+  for (let place = 0; place < placeCount; place++) {
+    const [before, after] = [toVia.trains[place], toGoal.trains[via]];
+    seconds[placeCount + place] = toVia.seconds[place] + toGoal.seconds[via];
     // One train may serve both halves.
-    const total = Math.max(trains[node], trains[via], trains[node] + trains[via] - 1);
-    trains[node] = Math.min(TOO_MANY, total);
+    trains[placeCount + place] = Math.min(TOO_MANY, Math.max(before, after, before + after - 1));
   }
-  return { seconds, trains };
+  return { seconds, trains, goalTimes: toGoal.goalTimes };
 }

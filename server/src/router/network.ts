@@ -10,6 +10,9 @@ export const NO_BIKES = 16;
 export const ENDS = 32;
 export const GOES_ON = 64;
 export const COMES_THROUGH = 128;
+/** A run that live data speaks of is there twice, and a search sees one of the two. */
+export const AS_PLANNED = 256;
+export const AS_EXPECTED = 512;
 
 export const PASSES = NO_BOARDING | NO_ALIGHTING;
 
@@ -23,13 +26,13 @@ export interface Events {
   stop: Int32Array;
   arrival: Int32Array;
   departure: Int32Array;
-  flags: Uint8Array;
+  flags: Uint16Array;
   run: Int32Array;
   /** Among all the calls of its run, in the order of travel. */
   position: Uint16Array;
 }
 
-/** Each station's departures by time, from `first[station]` up to `first[station + 1]`. */
+/** Each station's events by time of departure, from `first[station]` up to `first[station + 1]`. */
 export interface Departures {
   first: Int32Array;
   /** A station's list opens with -NEVER, which ends every walk down it. */
@@ -37,17 +40,10 @@ export interface Departures {
   event: Int32Array;
 }
 
-/** The network without its clock. A line is a sequence of places that some run follows. */
-export interface Lines {
-  /** By line: its places. An index into `places.rows` is a visit. */
+/** Sets of places. Whatever one train calls at lies within one of them. */
+export interface Corridors {
   places: Grouping;
-  lineOfVisit: Int32Array;
-  /** By place. */
-  visits: Grouping;
-  /** By line: the lines whose trains go on as this one. */
-  former: Grouping;
-  /** By place: pairs of a place that a train comes straight from, and the fewest seconds that takes. */
-  hops: Grouping;
+  byPlace: Grouping;
 }
 
 /** A stretch of time, in seconds since 1970. */
@@ -73,7 +69,9 @@ export interface Network extends Frame {
   /** From a last event that GOES_ON to the first events that COME_THROUGH from it, and the other way round. */
   seats: Map<number, number[]>;
   departures: Departures;
-  lines: Lines;
+  /** By place: pairs of a place that a train comes straight from, and the fewest seconds that takes. */
+  hops: Grouping;
+  corridors: Corridors;
 }
 
 export const toFrameTime = ({ mirrored, fromSec, untilSec }: Frame, sec: number) =>

@@ -1,5 +1,6 @@
 import { DAY_SECONDS } from '../timetable/calendar';
 import { buildNetwork } from './build-network';
+import { isLiveDuring } from './live-periods';
 import type { Frame, Network } from './network';
 import type { Schedule } from './runs-within';
 
@@ -22,7 +23,8 @@ const covers = (outer: Frame, inner: Frame) =>
 /** A network that covers the frame. Searches that need the same one at once wait for one build. */
 export function networkFor(schedule: Schedule, frame: Frame): Promise<Network> {
   const { stepFree } = schedule.editorial;
-  const source = schedule.overlay.size > 0 ? schedule.overlay : schedule.plan;
+  const isLive = isLiveDuring(schedule, frame);
+  const source = isLive ? schedule.overlay : schedule.plan;
   const kept = (keptBySource.get(source) ?? []).filter((entry) => entry.stepFree === stepFree);
 
   let chosen = kept.find((entry) => covers(entry, frame));
@@ -32,7 +34,11 @@ export function networkFor(schedule: Schedule, frame: Frame): Promise<Network> {
       fromSec: Math.floor(frame.fromSec / GRID_SECONDS) * GRID_SECONDS,
       untilSec: Math.ceil(frame.untilSec / GRID_SECONDS) * GRID_SECONDS,
     };
-    chosen = { ...onGrid, stepFree, network: buildNetwork(schedule, onGrid) };
+    chosen = {
+      ...onGrid,
+      stepFree,
+      network: buildNetwork(isLive ? schedule : { ...schedule, overlay: new Map() }, onGrid),
+    };
   }
   const others = kept.filter((entry) => !covers(chosen, entry));
   keptBySource.set(source, [chosen, ...others.slice(0, NETWORKS_KEPT - 1)]);

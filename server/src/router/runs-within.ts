@@ -5,9 +5,9 @@ import { runKey, type Run, type RunCalls, type Snapshot } from '../live/snapshot
 import { dayOrigin, runsOn, serviceDaysOverlapping } from '../timetable/calendar';
 import type { Timetable } from '../timetable/timetable';
 import { inTurns } from './in-turns';
-import type { Period } from './network';
+import { AS_EXPECTED, AS_PLANNED, type Period } from './network';
 
-/** What the router reads. With an empty overlay it is the timetable as planned. */
+/** What the router reads. */
 export type Schedule = Pick<Snapshot, 'plan' | 'overlay' | 'editorial'>;
 
 /** A run whose calls stand in `calls`, the plan's or its own, from `firstCall` to `lastCall`. */
@@ -16,6 +16,8 @@ export interface TimedRun extends Run {
   calls: RunCalls;
   firstCall: number;
   lastCall: number;
+  /** AS_PLANNED, AS_EXPECTED, or 0 without live data. */
+  version: number;
 }
 
 const DAYS_KEPT = 128;
@@ -47,16 +49,24 @@ export async function runsWithin({ plan, overlay }: Schedule, { fromSec, untilSe
     const running = await tripsOn(plan, day);
     await inTurns(running.length, (from, until) => {
       for (const trip of running.subarray(from, until)) {
-        if (overlay.has(runKey(trip, day))) continue;
+        const version = overlay.has(runKey(trip, day)) ? AS_PLANNED : 0;
         const [firstCall, lastCall] = [trips.firstCall[trip], trips.firstCall[trip + 1] - 1];
-        add({ trip, day, originSec, calls, firstCall, lastCall });
+        add({ trip, day, originSec, calls, firstCall, lastCall, version });
       }
     });
   }
   for (const live of overlay.values()) {
     const { trip, day, state, stop } = live;
     if (state !== 'running') continue;
-    add({ trip, day, originSec: dayOrigin(plan, day), calls: live, firstCall: 0, lastCall: stop.length - 1 });
+    add({
+      trip,
+      day,
+      originSec: dayOrigin(plan, day),
+      calls: live,
+      firstCall: 0,
+      lastCall: stop.length - 1,
+      version: AS_EXPECTED,
+    });
   }
   return runs;
 }

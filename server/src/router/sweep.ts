@@ -2,6 +2,8 @@ import type { SearchOptions } from '@perron/domain/journey-query';
 import { changeTable, PARTICULAR, secondsBetween, type ChangeTable } from './change-table';
 import { lowerBounds, MOST_TRAINS, type End, type LowerBounds } from './lower-bounds';
 import {
+  AS_EXPECTED,
+  AS_PLANNED,
   ENDS,
   firstFrom,
   GOES_ON,
@@ -18,6 +20,9 @@ import {
 /** The traveller's options, with `via` as a station's index. */
 export type Wishes = Omit<SearchOptions, 'via'> & { viaStation?: number };
 
+/** The trains as the timetable has them, or as they are expected to run. */
+export type Running = 'planned' | 'expected';
+
 /** A search runs from start to end without a pause, so all of them can share these. */
 const buffers = { reached: new Uint8Array(), alightings: new Int32Array(), unboarded: new Int32Array() };
 
@@ -32,6 +37,8 @@ export class Sweep {
   readonly changes: ChangeTable;
   readonly bounds: LowerBounds;
   readonly via: number;
+  /** The flags that keep this traveller off a train, from boarding and from alighting. */
+  readonly barsTrain: number;
   readonly barsBoarding: number;
   readonly barsAlighting: number;
 
@@ -52,19 +59,25 @@ export class Sweep {
     readonly network: Network,
     readonly goals: End[],
     readonly wishes: Wishes,
+    running: Running,
     arriveBy: number,
   ) {
     const { viaStation, stepFree, bike, maxTransfers = MOST_TRAINS - 1 } = wishes;
     this.changes = changeTable(network, wishes);
     this.bounds = lowerBounds(network, this.changes, goals, viaStation);
     this.via = viaStation ?? -1;
-    const barred = (stepFree ? STOP_HAS_STEPS | TRAIN_HAS_STEPS : 0) | (bike ? NO_BIKES : 0);
-    this.barsBoarding = NO_BOARDING | barred;
+    this.barsTrain =
+      (running === 'planned' ? AS_EXPECTED : AS_PLANNED) |
+      (stepFree ? TRAIN_HAS_STEPS : 0) |
+      (bike ? NO_BIKES : 0);
+    const barred = this.barsTrain | (stepFree ? STOP_HAS_STEPS : 0);
+    this.barsBoarding = NO_BOARDING | ENDS | barred;
     this.barsAlighting = NO_ALIGHTING | barred;
     this.limits = [];
     for (let trains = 0; trains <= 2 * MOST_TRAINS + 1; trains++) {
-      this.limits.push(trains <= maxTransfers + 1 ? (arriveBy + 1) | 0 : -NEVER);
+      this.limits.push(trains <= maxTransfers + 1 ? NEVER : -NEVER);
     }
+    this.tighten(0, arriveBy + 1);
 
     const layers = viaStation === undefined ? 1 : 2;
     const states = layers * network.events.place.length;
@@ -82,7 +95,11 @@ export class Sweep {
   /** Journeys of this many trains or more must now arrive before `time`. */
   tighten(trains: number, time: number): void {
     const { limits } = this;
-    for (let more = trains; limits[more] > time; more++) limits[more] = time | 0;
+    if (limits[trains] <= time) return;
+    // Where trains are few, the last one before that time is hours earlier, and so is the limit.
+    const { goalTimes } = this.bounds;
+    const limit = goalTimes[firstFrom(goalTimes, 1, goalTimes.length, time) - 1] + 1;
+    for (let more = trains; limits[more] > limit; more++) limits[more] = limit;
   }
 
   /**
@@ -153,9 +170,8 @@ export class Sweep {
 
   #staySeated(last: number, beforeVia: boolean, trains: number): void {
     const { events, seats } = this.network;
-    const barsTrain = this.barsBoarding & (TRAIN_HAS_STEPS | NO_BIKES);
     for (const first of seats.get(last) ?? []) {
-      if ((events.flags[first] & barsTrain) === 0) this.#ride(first, beforeVia, trains);
+      if ((events.flags[first] & this.barsTrain) === 0) this.#ride(first, beforeVia, trains);
     }
   }
 
@@ -188,7 +204,7 @@ export class Sweep {
 
         for (let next = open - 1; time[next] >= ready; next--) {
           const boarding = departing[next];
-          if (reached[boarding + 1 + stateShift] > trains && (flags[boarding] & barsBoarding) === 0) {
+          if ((flags[boarding] & barsBoarding) === 0 && reached[boarding + 1 + stateShift] > trains) {
             // A departure that this train's travellers cannot take stays open to those of another.
             if (needed === PARTICULAR && !this.allowsChange(alighting, boarding, link)) continue;
             this.#ride(boarding, beforeVia, trains);

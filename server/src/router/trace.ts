@@ -1,5 +1,5 @@
 import type { RunSpan } from '../live/snapshot';
-import { COMES_THROUGH, NO_BIKES, TRAIN_HAS_STEPS, type Network } from './network';
+import { COMES_THROUGH, type Network } from './network';
 import type { Sweep } from './sweep';
 
 export interface RideSpan extends RunSpan {
@@ -83,7 +83,6 @@ const wayOff = (event: number, rest: Way | undefined, needsVia: boolean, seated 
 function withBoardings(sweep: Sweep, alightings: Way[], trains: number): Way[] {
   const { network, reached } = sweep;
   const { flags } = network.events;
-  const barsTrain = sweep.barsBoarding & (TRAIN_HAS_STEPS | NO_BIKES);
   const boardings: Way[] = [];
 
   for (let way of alightings) {
@@ -94,7 +93,7 @@ function withBoardings(sweep: Sweep, alightings: Way[], trains: number): Way[] {
       way = { from, to, seated, rest, needsVia, walkM, haste, calls: calls + 1, quietness };
       boardings.push(way);
     }
-    if ((flags[way.from] & COMES_THROUGH) === 0 || flags[way.from] & barsTrain) continue;
+    if ((flags[way.from] & COMES_THROUGH) === 0 || flags[way.from] & sweep.barsTrain) continue;
     for (const last of network.seats.get(way.from) ?? []) {
       const through = wayOff(last, way, way.needsVia, true);
       const rival = alightings.findLast(

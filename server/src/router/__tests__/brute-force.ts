@@ -10,14 +10,14 @@ import type { Schedule } from '../runs-within';
 
 type Question = Pick<
   OptionsQuery,
-  'origins' | 'destinations' | 'wishes' | 'slowerSeconds' | 'longestSeconds'
+  'origins' | 'destinations' | 'wishes' | 'running' | 'slowerSeconds' | 'longestSeconds'
 >;
 
 export type Outcome = Omit<Option, 'spans'>;
 
 /** Every call of every run that the traveller may use. */
-function usableRuns({ plan, overlay, editorial }: Schedule, { wishes }: Question) {
-  const runs = new Map(overlay);
+function usableRuns({ plan, overlay, editorial }: Schedule, { wishes, running }: Question) {
+  const runs = new Map(running === 'expected' ? overlay : []);
   for (let day = plan.firstDay; day <= plan.lastDay; day++) {
     for (const trip of plan.trips.ids.keys()) {
       if (runsOn(plan, trip, day) && !runs.has(runKey(trip, day))) {

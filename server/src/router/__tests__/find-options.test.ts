@@ -41,6 +41,7 @@ function randomQuestion(dice: Dice, { plan }: Snapshot, day: string) {
     origins: ends(),
     destinations: ends(),
     wishes: { ...wishes, viaStation: via === undefined ? undefined : findStation(plan, via) },
+    running: oneIn(4) ? ('planned' as const) : ('expected' as const),
     departure: period(),
     arrival: period(),
     slowerSeconds: pick([600, HOUR, Infinity]),
