@@ -2,6 +2,7 @@ import type { SearchOptions } from '@perron/domain/journey-query';
 import { LRUCache } from 'lru-cache';
 import { remembered } from '../live/remembered';
 import { perPlan } from '../timetable/per-plan';
+import { DAY_SECONDS } from '../timetable/calendar';
 import { changeSeconds, neighboursOf, stationChangeSeconds } from '../timetable/changes';
 import type { Timetable } from '../timetable/timetable';
 import { NEVER, type Network } from './network';
@@ -18,6 +19,8 @@ export interface ChangeTable {
   /** NEVER where the change is forbidden. */
   seconds: Int32Array;
   distanceM: Int32Array;
+  /** No change anywhere is quicker. */
+  leastSeconds: number;
 }
 
 function buildTable(plan: Timetable, mirrored: boolean, options: SearchOptions): ChangeTable {
@@ -41,6 +44,7 @@ function buildTable(plan: Timetable, mirrored: boolean, options: SearchOptions):
     to: Int32Array.from(to),
     seconds: Int32Array.from(seconds),
     distanceM: Int32Array.from(distancesM),
+    leastSeconds: Math.max(0, seconds.reduce((a, b) => Math.min(a, b), DAY_SECONDS)),
   };
 }
 

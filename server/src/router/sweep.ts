@@ -138,6 +138,7 @@ export class Sweep {
     const { limits, reached, alightings, barsAlighting, network } = this;
     const { place, arrival, flags } = network.events;
     const { seconds: secondsLeft, trains: trainsLeft } = this.bounds;
+    const { leastSeconds } = this.changes;
     if (beforeVia && this.callsAtVia(event)) beforeVia = false;
 
     do {
@@ -151,11 +152,11 @@ export class Sweep {
       if (reached[state] <= trains) return;
       reached[state] = trains;
 
-      const soonest = arrival[event] + secondsLeft[node];
       const more = trainsLeft[node];
+      const soonest = arrival[event] + secondsLeft[node] + more * leastSeconds;
       if (soonest >= limits[trains + more]) {
         // Staying aboard saves one of the trains that are still needed from here.
-        if (more === 0 || soonest >= limits[trains + more - 1]) return;
+        if (more === 0 || soonest - leastSeconds >= limits[trains + more - 1]) return;
       } else if ((flags[event] & barsAlighting) === 0) {
         alightings[this.#alightingCount++] = state;
         if (more === 0 && !beforeVia) {
@@ -198,7 +199,8 @@ export class Sweep {
         let open = unboarded[slots + trains - 1] || first[station + 1];
         if (time[open - 1] < ready) continue;
 
-        const tooLate = limits[trains - 1 + (trainsLeft[node] || 1)] - secondsLeft[node];
+        const more = Math.max(0, trainsLeft[node] - 1);
+        const tooLate = limits[trains + more] - secondsLeft[node] - more * changes.leastSeconds;
         if (ready >= tooLate) continue;
         if (time[open - 1] >= tooLate) open = firstFrom(time, first[station], open, tooLate);
 
