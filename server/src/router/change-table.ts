@@ -44,7 +44,10 @@ function buildTable(plan: Timetable, mirrored: boolean, options: SearchOptions):
     to: Int32Array.from(to),
     seconds: Int32Array.from(seconds),
     distanceM: Int32Array.from(distancesM),
-    leastSeconds: Math.max(0, seconds.reduce((a, b) => Math.min(a, b), DAY_SECONDS)),
+    leastSeconds: Math.max(
+      0,
+      seconds.reduce((a, b) => Math.min(a, b), DAY_SECONDS),
+    ),
   };
 }
 

@@ -1,7 +1,8 @@
-import { MOST_TRAINS, type End } from './lower-bounds';
+import type { End } from './lower-bounds';
 import { fromFrameTime, NEVER, toFrameTime, type Network, type Period } from './network';
 import { networkFor } from './networks';
 import type { Schedule } from './runs-within';
+import { Selection } from './selection';
 import { Starts } from './starts';
 import { Sweep, type Running, type Wishes } from './sweep';
 import { trace, type RideSpan } from './trace';
@@ -30,7 +31,7 @@ export interface OptionsQuery {
   /** An option that only saves changes is dropped if it is more than this slower, unless it is direct. */
   slowerSeconds: number;
   longestSeconds: number;
-  /** With 'first': an option may arrive this long after the period, if a counted one leaves no earlier. */
+  /** With 'first': an option may arrive this long after the period, if another one leaves no earlier. */
   overrunSeconds?: number;
 }
 
@@ -64,38 +65,32 @@ function retire(sweep: Sweep, query: OptionsQuery, fewestTrains: number, earlies
 
 function search(network: Network, query: OptionsQuery, departure: Period, arrival: Period): Option[] {
   const { mirrored } = network;
-  const { count, counts, slowerSeconds, overrunSeconds = 0 } = query;
-  const [startEnds, goalEnds] = mirrored
-    ? [query.destinations, query.origins]
-    : [query.origins, query.destinations];
+  const { origins, destinations, slowerSeconds, overrunSeconds = 0 } = query;
   const startTimes = inFrame(network, mirrored ? arrival : departure);
   const goalTimes = inFrame(network, mirrored ? departure : arrival);
-  const horizon = startTimes.earliest;
-  if (mirrored) startTimes.earliest -= overrunSeconds;
-  /** Narrows as options are counted. */
-  const departures = mirrored ? goalTimes : startTimes;
+  const lastStart = mirrored ? startTimes.earliest - overrunSeconds : startTimes.earliest;
 
-  const sweep = new Sweep(network, goalEnds, query.wishes, query.running, goalTimes.latest);
-  const starts = new Starts(sweep, startEnds, goalTimes.latest);
-  const nodeShift = sweep.via >= 0 ? network.placeCount : 0;
-  let fewestTrains = MOST_TRAINS + 1;
-  for (const { station } of startEnds) {
-    fewestTrains = Math.min(fewestTrains, sweep.bounds.trains[station + nodeShift] || 1);
-  }
+  const sweep = new Sweep(
+    network,
+    mirrored ? origins : destinations,
+    query.wishes,
+    query.running,
+    goalTimes.latest,
+  );
+  const starts = new Starts(sweep, mirrored ? destinations : origins, goalTimes.latest);
+  const selection = new Selection(query, mirrored ? goalTimes : startTimes);
 
   // Of journeys that set out this much too late only the arrival matters, so one pass takes them all.
   const farLater = startTimes.latest + slowerSeconds + 1;
-  const found: Times[] = sweep
+  const found = sweep
     .explore(starts.take(farLater))
-    .map(({ time }) => ({ start: farLater, goal: time }));
-  const options: Option[] = [];
-  const counted: number[] = [];
+    .map(({ time }): Times => ({ start: farLater, goal: time }));
 
-  for (let start = starts.nextTime(); start >= startTimes.earliest; start = starts.nextTime()) {
-    if (start < horizon) departures.earliest = Math.max(departures.earliest, counted.at(-1) ?? NEVER);
+  for (let start = starts.nextTime(); start >= lastStart; start = starts.nextTime()) {
+    if (start < startTimes.earliest) selection.close();
     narrow(sweep, query, found, start);
-    retire(sweep, query, fewestTrains, goalTimes.earliest);
-    if (sweep.limits[fewestTrains] === -NEVER) break;
+    retire(sweep, query, starts.fewestTrains, goalTimes.earliest);
+    if (sweep.limits[starts.fewestTrains] === -NEVER) break;
 
     const arrivals = sweep.explore(starts.take(start));
     for (const { trains, time: goal } of arrivals) {
@@ -103,22 +98,17 @@ function search(network: Network, query: OptionsQuery, departure: Period, arriva
       const isTooSlow = trains > 1 && goal - arrivals[arrivals.length - 1].time > slowerSeconds;
       if (isTooSlow || start > startTimes.latest || goal < goalTimes.earliest) continue;
 
-      const leaves = mirrored ? goal : start;
+      const [leaves, arrives] = mirrored ? [goal, start] : [start, goal];
       const option = {
         departureSec: fromFrameTime(network, leaves),
-        arrivalSec: fromFrameTime(network, mirrored ? start : goal),
+        arrivalSec: fromFrameTime(network, arrives),
         changes: trains - 1,
         spans: trace(sweep, starts, { trains, time: goal }),
       };
-      options.push(option);
-      if (counts?.(option) === false) continue;
-      counted.splice(counted.findLastIndex((other) => other >= leaves) + 1, 0, leaves);
-      if (counted.length >= count) departures.earliest = counted[count - 1];
+      selection.add(option, leaves);
     }
   }
-  return options
-    .filter(({ departureSec }) => toFrameTime(network, departureSec) >= departures.earliest)
-    .sort((a, b) => a.departureSec - b.departureSec || a.arrivalSec - b.arrivalSec);
+  return selection.sorted();
 }
 
 /**

@@ -42,7 +42,9 @@ export async function findWayOn(schedule: Schedule, query: WayOnQuery): Promise<
   const network = await networkFor(schedule, { mirrored: false, ...period });
   const { runs, events } = network;
   // A run's expected copy stands after its planned one.
-  const run = runs.trip.findLastIndex((trip, index) => trip === aboard.trip && runs.day[index] === aboard.day);
+  const run = runs.trip.findLastIndex(
+    (trip, index) => trip === aboard.trip && runs.day[index] === aboard.day,
+  );
   if (run < 0) return undefined;
   const boarding = eventAt(network, run, aboard.from);
   if (events.flags[boarding] & ENDS) return undefined;

@@ -7,6 +7,8 @@ import type { Start } from './trace';
 export class Starts implements Start {
   boardings: number[] = [];
   readonly notBefore = 0;
+  /** No journey from these stations has fewer. */
+  readonly fewestTrains: number;
   /** By end: the index of its latest departure that has not been taken. */
   readonly #next: number[];
 
@@ -16,6 +18,7 @@ export class Starts implements Start {
     latest: number,
   ) {
     const { first, time } = sweep.network.departures;
+    this.fewestTrains = Math.max(1, Math.min(...ends.map(({ station }) => sweep.fewestTrainsFrom(station))));
     this.#next = ends.map(
       ({ station, seconds }) => firstFrom(time, first[station], first[station + 1], latest + seconds + 1) - 1,
     );

@@ -124,6 +124,10 @@ export class Sweep {
     return arrivals;
   }
 
+  fewestTrainsFrom(station: number): number {
+    return this.bounds.trains[this.via >= 0 ? station + this.network.placeCount : station];
+  }
+
   callsAtVia(event: number): boolean {
     const { place, flags } = this.network.events;
     return place[event] === this.via && (flags[event] & PASSES) !== PASSES;

@@ -105,6 +105,9 @@ function withBoardings(sweep: Sweep, alightings: Way[], trains: number): Way[] {
   return boardings;
 }
 
+/** By place; all zero between uses. */
+let isWanted = new Uint8Array();
+
 /** For each alighting from the nth train that leads to one of the boardings, the best way on. */
 function withChanges(sweep: Sweep, boardings: Way[], trains: number, notBefore: number): Way[] {
   const { network, changes, alightings, roundEnds } = sweep;
@@ -139,9 +142,6 @@ function withChanges(sweep: Sweep, boardings: Way[], trains: number, notBefore: 
   for (const { from } of open) isWanted[place[from]] = 0;
   return ways;
 }
-
-/** By place; all zero between uses. */
-let isWanted = new Uint8Array();
 
 /**
  * The rides of the journey that the last `explore` found. Every journey with the same departure, arrival and

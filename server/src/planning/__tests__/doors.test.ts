@@ -3,19 +3,24 @@ import type { Walking } from '../../walking/walking';
 import { planPage } from '../page';
 import { address, grid, north, oneDay, oneLine, planner } from './planner';
 
-const town = () => grid(`
+const town = () =>
+  grid(
+    `
   train  Halt   Main   City
   S1     08:00  -      09:30
   IC2    -      07:35  08:05
   IC3    -      08:30  09:00
   S4     12:00  12:02  -`,
-  oneDay().station('Halt', north(400)).station('Main', north(-1000)).station('City', north(50_000)));
+    oneDay().station('Halt', north(400)).station('Main', north(-1000)).station('City', north(50_000)),
+  );
 
 const [home, work] = [address('Home', 0), address('Work', 50_500)];
 
 test('walks to the station with the best trains, not the nearest', async () => {
   const { lines } = await planner(town());
-  expect(await lines(home, work)).toEqual(['Home 08:12 walk 08:30 Main 08:30 IC3 09:00 City 09:00 walk 09:09 Work']);
+  expect(await lines(home, work)).toEqual([
+    'Home 08:12 walk 08:30 Main 08:30 IC3 09:00 City 09:00 walk 09:09 Work',
+  ]);
 });
 
 test('counts the walks in the asked time, at the pace that the traveller chose', async () => {
@@ -31,7 +36,13 @@ test('traces the last walk from the station to the door', async () => {
     from: async (door, stations) =>
       stations.map(({ lat, lon }) => ({
         distanceM: 600,
-        trace: () => ({ path: [[door.lat, door.lon], [lat, lon]], streets: ['Quay Street', 'Station Road'] }),
+        trace: () => ({
+          path: [
+            [door.lat, door.lon],
+            [lat, lon],
+          ],
+          streets: ['Quay Street', 'Station Road'],
+        }),
       })),
   };
   const { journeys } = await planPage(snapshot, query('Main', work), { ...surroundings, walking });
@@ -44,7 +55,9 @@ test('traces the last walk from the station to the door', async () => {
 test('plans from the nearest station, without a walk, when none is within 2 km', async () => {
   const { journeys, notices } = await (await planner(town())).page(address('Farm', -5000), 'City', '08:00');
   expect(journeys.map(oneLine)).toEqual(['Main 08:30 IC3 09:00 City']);
-  expect(notices).toEqual([{ code: 'walk_too_far', end: 'from', stationId: 'Main', stationName: 'Main', distanceM: 5200 }]);
+  expect(notices).toEqual([
+    { code: 'walk_too_far', end: 'from', stationId: 'Main', stationName: 'Main', distanceM: 5200 },
+  ]);
 });
 
 test('offers no round trip when the nearest station is the destination', async () => {

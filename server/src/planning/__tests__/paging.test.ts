@@ -12,7 +12,8 @@ import { oneDay, planner, plannerOn } from './planner';
 
 const halfHourly = (feed = oneDay()) => {
   for (let hour = 10; hour < 22; hour++) {
-    for (const minute of ['00', '30']) feed.trip(`${hour}${minute}`, `Alder ${hour}:${minute}, Harbour ${hour + 1}:${minute}`);
+    for (const minute of ['00', '30'])
+      feed.trip(`${hour}${minute}`, `Alder ${hour}:${minute}, Harbour ${hour + 1}:${minute}`);
   }
   return feed;
 };
@@ -37,8 +38,14 @@ test('a page looks ahead for 24 hours plus the longest run', async () => {
 });
 
 test('a slow train that arrives past the horizon is not lost between two pages', async () => {
-  const feed = oneDay().trip('S1', 'Alder 08:00, Harbour 11:00').trip('IC2', 'Alder 08:10, Birch 08:30').trip('IC3', 'Birch 08:40, Harbour 09:00');
-  expect(await (await planner(feed)).trains('Alder', 'Harbour', at('07:00', '2026-06-09'))).toEqual(['S1', 'IC2 IC3']);
+  const feed = oneDay()
+    .trip('S1', 'Alder 08:00, Harbour 11:00')
+    .trip('IC2', 'Alder 08:10, Birch 08:30')
+    .trip('IC3', 'Birch 08:40, Harbour 09:00');
+  expect(await (await planner(feed)).trains('Alder', 'Harbour', at('07:00', '2026-06-09'))).toEqual([
+    'S1',
+    'IC2 IC3',
+  ]);
 });
 
 describe('at the end of the timetable', () => {
@@ -46,7 +53,10 @@ describe('at the end of the timetable', () => {
 
   test.each(['depart', 'arrive'] as const)('there is a notice and no option to %s', async (mode) => {
     const { page } = await planner(halfHourly());
-    expect(await page('Alder', 'Harbour', at('09:00', '2026-06-11'), { mode })).toMatchObject({ journeys: [], notices: [ends] });
+    expect(await page('Alder', 'Harbour', at('09:00', '2026-06-11'), { mode })).toMatchObject({
+      journeys: [],
+      notices: [ends],
+    });
   });
 
   test("the last day's night train is still offered after midnight", async () => {
@@ -69,27 +79,46 @@ test('a cursor that was tampered with is refused, or else gives a page', async (
   const encoded = (value: unknown) => Buffer.from(JSON.stringify(value)).toString('base64url');
   const refused = { code: 'invalid_cursor' };
 
-  const nonsense = fc.oneof(fc.string(), fc.jsonValue().map(encoded), fc.nat(later.length - 1).map((length) => later.slice(0, length)));
-  await fc.assert(fc.asyncProperty(nonsense, async (cursor) => {
-    await expect(ask(cursor)).rejects.toMatchObject(refused);
-  }), { seed: 1 });
+  const nonsense = fc.oneof(
+    fc.string(),
+    fc.jsonValue().map(encoded),
+    fc.nat(later.length - 1).map((length) => later.slice(0, length)),
+  );
+  await fc.assert(
+    fc.asyncProperty(nonsense, async (cursor) => {
+      await expect(ask(cursor)).rejects.toMatchObject(refused);
+    }),
+    { seed: 1 },
+  );
 
   const nearby = fc.integer({ min: -1e6, max: 1e6 }).map((seconds) => toMs(at('07:30')) / 1000 + seconds);
   const rank = fc.array(fc.oneof(nearby, nearby, fc.maxSafeInteger()), { minLength: 5, maxLength: 5 });
-  const forged = fc.tuple(fc.constantFrom('earlier', 'later'), fc.constantFrom('before', 'after'), rank).map(encoded);
-  await fc.assert(fc.asyncProperty(forged, async (cursor) => {
-    await ask(cursor).then(
-      ({ journeys }) => expect(journeys.length).toBeLessThanOrEqual(8),
-      (error) => expect(error).toMatchObject(refused),
-    );
-  }), { seed: 1 });
+  const forged = fc
+    .tuple(fc.constantFrom('earlier', 'later'), fc.constantFrom('before', 'after'), rank)
+    .map(encoded);
+  await fc.assert(
+    fc.asyncProperty(forged, async (cursor) => {
+      await ask(cursor).then(
+        ({ journeys }) => expect(journeys.length).toBeLessThanOrEqual(8),
+        (error) => expect(error).toMatchObject(refused),
+      );
+    }),
+    { seed: 1 },
+  );
 });
 
 describe('paging through a random network in both directions', () => {
-  const timesOf = (departureMs: number, arrivalMs: number, changes: number) => ({ departureSec: departureMs / 1000, arrivalSec: arrivalMs / 1000, changes });
-  const asPlanned = (journey: Journey) => timesOf(toMs(journey.plannedDeparture), toMs(journey.plannedArrival), journey.transfers);
-  const asExpected = (journey: Journey) => timesOf(journeyDepartureMs(journey), journeyArrivalMs(journey), journey.transfers);
-  const idsOf = (pages: { journeys: Journey[] }[]) => pages.flatMap(({ journeys }) => journeys.map(({ id }) => id)).sort();
+  const timesOf = (departureMs: number, arrivalMs: number, changes: number) => ({
+    departureSec: departureMs / 1000,
+    arrivalSec: arrivalMs / 1000,
+    changes,
+  });
+  const asPlanned = (journey: Journey) =>
+    timesOf(toMs(journey.plannedDeparture), toMs(journey.plannedArrival), journey.transfers);
+  const asExpected = (journey: Journey) =>
+    timesOf(journeyDepartureMs(journey), journeyArrivalMs(journey), journey.transfers);
+  const idsOf = (pages: { journeys: Journey[] }[]) =>
+    pages.flatMap(({ journeys }) => journeys.map(({ id }) => id)).sort();
 
   async function pageThrough(dice: Dice, isLive: boolean) {
     const snapshot = await randomRailway(dice, { isLive });
@@ -100,19 +129,32 @@ describe('paging through a random network in both directions', () => {
     const more = { mode: dice.pick(['depart', 'arrive'] as const), options: randomOptions(dice, ids) };
     const search = await searchOf(snapshot, query(...asked, more), surroundings);
     const { from, to, wishes, walk } = search;
-    fc.pre(!walk && !from.stations.some(({ station }) => to.stations.some((other) => other.station === station)));
+    fc.pre(
+      !walk && !from.stations.some(({ station }) => to.stations.some((other) => other.station === station)),
+    );
 
     const first = await page(...asked, more);
     fc.pre(first.journeys.length > 0);
     async function follow(start: typeof first, way: 'earlier' | 'later') {
       const pages = [start];
-      for (let next = start; next[way] && (next = await page(...asked, { ...more, cursor: next[way] })).journeys.length > 0; ) pages.push(next);
+      for (
+        let next = start;
+        next[way] && (next = await page(...asked, { ...more, cursor: next[way] })).journeys.length > 0;
+      )
+        pages.push(next);
       for (const { journeys } of pages.slice(1, -1)) expect(journeys.length).toBeGreaterThanOrEqual(5);
       return pages;
     }
     const pages = [...(await follow(first, 'earlier')).reverse(), ...(await follow(first, 'later')).slice(1)];
     const judged = (running: 'planned' | 'expected') =>
-      bruteForce(snapshot, { origins: from.stations, destinations: to.stations, wishes, running, slowerSeconds: 3600, longestSeconds: search.horizonSeconds }).options;
+      bruteForce(snapshot, {
+        origins: from.stations,
+        destinations: to.stations,
+        wishes,
+        running,
+        slowerSeconds: 3600,
+        longestSeconds: search.horizonSeconds,
+      }).options;
     return {
       snapshot,
       pages,
@@ -143,7 +185,9 @@ describe('paging through a random network in both directions', () => {
         expect(timetabled).toHaveLength(judged('planned').length);
       }
       expect(journeys.filter(works).map(asExpected)).toEqual(expect.arrayContaining(judged('expected')));
-      expect(judged('expected')).toEqual(expect.arrayContaining(journeys.filter(({ alternative }) => alternative).map(asExpected)));
+      expect(judged('expected')).toEqual(
+        expect.arrayContaining(journeys.filter(({ alternative }) => alternative).map(asExpected)),
+      );
     }),
   );
 });

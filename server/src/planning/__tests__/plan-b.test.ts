@@ -8,13 +8,17 @@ import { planB } from '../plan-b';
 import { wayOut } from '../way-out';
 import { address, grid, north, oneDay, oneLine, planner, trainsOf } from './planner';
 
-const railway = (feed = oneDay()) => grid(`
+const railway = (feed = oneDay()) =>
+  grid(
+    `
   train  Alder  Birch        Cedar        Elm    Harbour
   IC1    08:00  08:10-08:11  08:20-08:22  08:30  -
   S2     -      -            08:29        -      08:50
   S3     -      -            08:59        -      09:20
   RE4    -      08:25        -            -      09:10
-  IC5    08:30  08:40        08:50        -      -`, feed);
+  IC5    08:30  08:40        08:50        -      -`,
+    feed,
+  );
 
 interface Morning {
   feed?: GtfsFeed;
@@ -25,10 +29,16 @@ interface Morning {
 }
 
 /** A journey from Alder to Harbour that was chosen when all was well, as it stands at `now`. */
-async function morning(now: string, live: LiveEntity[], { feed = railway(), nowFeed = feed, chosen = 'IC1 S2', asked }: Morning = {}) {
+async function morning(
+  now: string,
+  live: LiveEntity[],
+  { feed = railway(), nowFeed = feed, chosen = 'IC1 S2', asked }: Morning = {},
+) {
   const calm = await planner(feed);
   const query = calm.query('Alder', 'Harbour', '07:00', asked);
-  const saved = (await calm.page('Alder', 'Harbour', '07:00', asked)).journeys.find((journey) => trainsOf(journey) === chosen);
+  const saved = (await calm.page('Alder', 'Harbour', '07:00', asked)).journeys.find(
+    (journey) => trainsOf(journey) === chosen,
+  );
   if (!saved) throw new Error(`${chosen} is not offered`);
 
   const { snapshot, surroundings } = await planner(nowFeed, live, at(now));
@@ -67,7 +77,9 @@ describe('before setting out', () => {
   });
 
   test("the query's options still hold", async () => {
-    const { replacement } = await morning('07:30', [cancelled('S2')], { asked: { options: { via: 'Cedar' } } });
+    const { replacement } = await morning('07:30', [cancelled('S2')], {
+      asked: { options: { via: 'Cedar' } },
+    });
     expect(replacement).toBe('Alder 08:30 IC5 08:50 Cedar 08:59 S3 09:20 Harbour');
   });
 
@@ -84,7 +96,11 @@ describe('before setting out', () => {
 
   test('someone who has walked to the station goes on from there', async () => {
     const feed = railway(oneDay().station('Alder', north(1000))).trip('S6', 'Alder 08:05, Harbour 09:15');
-    const { onward, replacement } = await morning('07:58', [cancelled('IC1')], { feed, chosen: 'walk IC1 S2', asked: { from: address('Home', 0) } });
+    const { onward, replacement } = await morning('07:58', [cancelled('IC1')], {
+      feed,
+      chosen: 'walk IC1 S2',
+      asked: { from: address('Home', 0) },
+    });
     expect(onward).toBe('Alder 08:05 S6 09:15 Harbour');
     expect(replacement).toBe(`Home 07:47 walk 08:05 ${onward}`);
   });
@@ -101,40 +117,57 @@ describe('under way', () => {
 
   test('stays aboard for longer, unless the train has gone on without the traveller', async () => {
     const feed = railway().trip('S6', 'Elm 08:40, Harbour 09:00');
-    expect((await morning('08:15', [cancelled('S2')], { feed })).replacement).toBe('Alder 08:00 IC1 08:30 Elm 08:40 S6 09:00 Harbour');
+    expect((await morning('08:15', [cancelled('S2')], { feed })).replacement).toBe(
+      'Alder 08:00 IC1 08:30 Elm 08:40 S6 09:00 Harbour',
+    );
     expect((await morning('08:23', [cancelled('S2')], { feed })).onward).toBe('Cedar 08:59 S3 09:20 Harbour');
   });
 
   test('after a missed change, takes the next train that has not left', async () => {
     const feed = railway().trip('S6', 'Cedar 09:29, Harbour 09:50');
-    expect((await morning('08:40', [delayed('IC1', 15)], { feed })).replacement).toBe('Alder 08:00 IC1 08:20 Cedar 08:59 S3 09:20 Harbour');
-    expect((await morning('09:00', [delayed('IC1', 15)], { feed })).onward).toBe('Cedar 09:29 S6 09:50 Harbour');
+    expect((await morning('08:40', [delayed('IC1', 15)], { feed })).replacement).toBe(
+      'Alder 08:00 IC1 08:20 Cedar 08:59 S3 09:20 Harbour',
+    );
+    expect((await morning('09:00', [delayed('IC1', 15)], { feed })).onward).toBe(
+      'Cedar 09:29 S6 09:50 Harbour',
+    );
   });
 
   test.each(['08:05', '08:24'])('goes on from where a train was cut short, at %s', async (now) => {
-    expect((await morning(now, [skipping('IC1', 3, 4)])).replacement).toBe('Alder 08:00 IC1 08:10 Birch 08:25 RE4 09:10 Harbour');
+    expect((await morning(now, [skipping('IC1', 3, 4)])).replacement).toBe(
+      'Alder 08:00 IC1 08:10 Birch 08:25 RE4 09:10 Harbour',
+    );
   });
 
   test('rides on when the train has run through the station of the change', async () => {
     const feed = railway().trip('S6', 'Elm 09:40, Harbour 10:00');
-    expect((await morning('08:23', [skipping('IC1', 3)], { feed })).onward).toBe('Elm 09:40 S6 10:00 Harbour');
+    expect((await morning('08:23', [skipping('IC1', 3)], { feed })).onward).toBe(
+      'Elm 09:40 S6 10:00 Harbour',
+    );
   });
 
   test('keeps the trips of a through train that lie behind', async () => {
     const block = { block_id: 1 };
-    const feed = grid(`
+    const feed = grid(
+      `
       train  Alder  Birch  Cedar  Harbour
       IC0    08:00  08:10  -      -
       IC1    -      08:11  08:20  -
       S2     -      -      08:29  08:50
-      S3     -      -      08:59  09:20`, oneDay(), { IC0: block, IC1: block });
+      S3     -      -      08:59  09:20`,
+      oneDay(),
+      { IC0: block, IC1: block },
+    );
     const { replacement } = await morning('08:15', [cancelled('S2')], { feed, chosen: 'IC0 IC1 S2' });
     expect(replacement).toBe('Alder 08:00 IC0 08:10 Birch 08:11 =IC1 08:20 Cedar 08:59 S3 09:20 Harbour');
   });
 });
 
 test('a tight change has its fallback ahead of time', async () => {
-  expect(await morning('07:30', [delayed('IC1', 8)])).toEqual({ fallbacks: [[0, 'Cedar 08:59 S3 09:20 Harbour']], lastOfDay: false });
+  expect(await morning('07:30', [delayed('IC1', 8)])).toEqual({
+    fallbacks: [[0, 'Cedar 08:59 S3 09:20 Harbour']],
+    lastOfDay: false,
+  });
 });
 
 describe("the day's last connection", () => {

@@ -25,7 +25,10 @@ export const address = (label: string, metresNorth: number): Place => {
 
 /** Adds trains from a table with a column for each station. `rows` has more columns of trips.txt, by train. */
 export function grid(table: string, feed = oneDay(), rows: Record<string, Row> = {}): GtfsFeed {
-  const [[, ...stations], ...trains] = table.trim().split('\n').map((line) => line.trim().split(/\s+/));
+  const [[, ...stations], ...trains] = table
+    .trim()
+    .split('\n')
+    .map((line) => line.trim().split(/\s+/));
   for (const [id, ...times] of trains) {
     const calls = times.flatMap((time, column) => (time === '-' ? [] : `${stations[column]} ${time}`));
     feed.trip(id, calls.join(), rows[id]);
@@ -47,15 +50,22 @@ export const oneLine = ({ legs }: Journey) =>
     ]),
   ].join(' ');
 
-export const trainsOf = ({ legs }: Journey) => legs.map((leg) => (isRide(leg) ? leg.tripId : 'walk')).join(' ');
+export const trainsOf = ({ legs }: Journey) =>
+  legs.map((leg) => (isRide(leg) ? leg.tripId : 'walk')).join(' ');
 
 export function plannerOn(snapshot: Snapshot, now = at('07:00')) {
   const { plan } = snapshot;
   const surroundings = { walking, nowMs: toMs(now), languages: [] };
-  const placeOf = (end: string | Place) => (typeof end === 'string' ? stationPlace(plan.stations[knownStation(plan, end)]) : end);
+  const placeOf = (end: string | Place) =>
+    typeof end === 'string' ? stationPlace(plan.stations[knownStation(plan, end)]) : end;
 
   /** `when` is an instant, or `HH:mm` on the test day. */
-  const query = (from: string | Place, to: string | Place, when = '07:30', more: Partial<PageRequest> = {}): PageRequest => ({
+  const query = (
+    from: string | Place,
+    to: string | Place,
+    when = '07:30',
+    more: Partial<PageRequest> = {},
+  ): PageRequest => ({
     from: placeOf(from),
     to: placeOf(to),
     dateTime: when.includes('T') ? when : at(when),

@@ -3,12 +3,17 @@ import type { Availability } from '@perron/domain/values';
 import { describe, expect, test } from 'vitest';
 import { grid, oneDay, planner, plannerOn } from './planner';
 
-const ways = (feed = oneDay()) => grid(`
+const ways = (feed = oneDay()) =>
+  grid(
+    `
   train  Alder  Birch  Cedar  Harbour  Elm
   IC1    08:00  08:20  -      -        -
   S2     -      08:25  -      08:50    09:05
   S3     -      08:35  -      09:00    -
-  RE4    07:55  -      08:30  09:20    -`, feed, { IC1: { bikes_allowed: 2 }, S2: { wheelchair_accessible: 2 } });
+  RE4    07:55  -      08:30  09:20    -`,
+    feed,
+    { IC1: { bikes_allowed: 2 }, S2: { wheelchair_accessible: 2 } },
+  );
 
 test.each<[SearchOptions, string[]]>([
   [{}, ['RE4', 'IC1 S2']],
@@ -31,7 +36,9 @@ test('rides past the destination and back to call at the via station', async () 
 
 test('does not count running through a station as calling there', async () => {
   const feed = ways().trip('IC5', 'Alder 10:00, Cedar 10:10 no-board no-alight, Harbour 10:20');
-  expect(await (await planner(feed)).trains('Alder', 'Harbour', '07:30', { options: { via: 'Cedar' } })).toEqual(['RE4']);
+  expect(
+    await (await planner(feed)).trains('Alder', 'Harbour', '07:30', { options: { via: 'Cedar' } }),
+  ).toEqual(['RE4']);
 });
 
 test.each<{ feed: number; editor?: Availability; offered: string[] }>([
@@ -39,13 +46,16 @@ test.each<{ feed: number; editor?: Availability; offered: string[] }>([
   { feed: 2, offered: ['RE4'] },
   { feed: 1, editor: 'no', offered: ['RE4'] },
   { feed: 2, editor: 'yes', offered: ['RE4', 'IC1 S3'] },
-])('step-free, where the feed says $feed of two stations and an editor $editor, offers $offered', async ({ feed, editor, offered }) => {
-  const access = { wheelchair_boarding: feed };
-  const { snapshot } = await planner(ways(oneDay().station('Birch', access).station('Cedar', access)));
-  const stepFree = new Map(editor && ['Birch', 'Cedar'].map((id) => [id, editor]));
-  const { trains } = plannerOn({ ...snapshot, editorial: { disruptions: [], stepFree } });
-  expect(await trains('Alder', 'Harbour', '07:30', { options: { stepFree: true } })).toEqual(offered);
-});
+])(
+  'step-free, where the feed says $feed of two stations and an editor $editor, offers $offered',
+  async ({ feed, editor, offered }) => {
+    const access = { wheelchair_boarding: feed };
+    const { snapshot } = await planner(ways(oneDay().station('Birch', access).station('Cedar', access)));
+    const stepFree = new Map(editor && ['Birch', 'Cedar'].map((id) => [id, editor]));
+    const { trains } = plannerOn({ ...snapshot, editorial: { disruptions: [], stepFree } });
+    expect(await trains('Alder', 'Harbour', '07:30', { options: { stepFree: true } })).toEqual(offered);
+  },
+);
 
 describe('when nothing is found', () => {
   test.each<[SearchOptions, string[]]>([
@@ -58,7 +68,9 @@ describe('when nothing is found', () => {
   });
 
   test('blames no option if there is no journey without them either', async () => {
-    const { notices } = await (await planner(ways())).page('Elm', 'Alder', '07:30', { options: { bike: true } });
+    const { notices } = await (
+      await planner(ways())
+    ).page('Elm', 'Alder', '07:30', { options: { bike: true } });
     expect(notices).toEqual([{ code: 'no_service' }]);
   });
 });
