@@ -6,13 +6,11 @@ import { timetableOf } from '@perron/dev/testing/timetable-of';
 import type { SearchOptions } from '@perron/domain/journey-query';
 import { MINUTE_MS, shiftDay, toMs } from '@perron/domain/time';
 import fc from 'fast-check';
-import { mersenne } from 'pure-rand/generator/mersenne';
 
 export type Dice = ReturnType<typeof diceOf>;
 
-function diceOf(seed: number) {
-  const random = new fc.Random(mersenne(seed));
-  const int = (from: number, to: number) => random.nextInt(from, to);
+function diceOf(throws: Iterator<number>) {
+  const int = (from: number, to: number) => from + (throws.next().value % (to - from + 1));
   return {
     int,
     oneIn: (times: number) => int(1, times) === 1,
@@ -23,7 +21,9 @@ function diceOf(seed: number) {
 /** Checks a property with dice of many seeds. Set PROPERTY_RUNS to try more of them. */
 export const forManySeeds = (runs: number, check: (dice: Dice) => Promise<void>) =>
   fc.assert(
-    fc.asyncProperty(fc.noBias(fc.noShrink(fc.nat())), (seed) => check(diceOf(seed))),
+    fc.asyncProperty(fc.noBias(fc.infiniteStream(fc.nat(), { noHistory: true })), (throws) =>
+      check(diceOf(throws)),
+    ),
     { seed: 1, numRuns: Number(process.env.PROPERTY_RUNS ?? runs) },
   );
 
