@@ -11,7 +11,7 @@ import { findStation, findStop } from '../timetable/lookup';
 import { derived } from '../timetable/per-plan';
 import type { Route, Timetable } from '../timetable/timetable';
 
-export interface NamedTrain {
+interface NamedTrain {
   train: Train;
   /** In the order of its calls. */
   stations: number[];
