@@ -19,13 +19,19 @@ function hasTwin(plan: Timetable, { planned }: RunView, { trip, day, from, to }:
   });
 }
 
+const earlierVisits = ({ stops: { place } }: Timetable, stops: Int32Array, position: number) =>
+  stops.subarray(0, position).filter((stop) => place[stop] === place[stops[position]]).length;
+
 /** Trip ids change with each import, so a ride is known by its stations and times wherever those suffice. */
 export function rideKey(plan: Timetable, view: RunView, span: RunSpan): string {
   const { stop, arrival, departure } = view.planned;
   const ends = `${span.day}\t${placeOfStop(plan, stop[span.from]).id}\t${placeOfStop(plan, stop[span.to]).id}`;
   const extra = view.live?.extra;
   // The planned times of an extra train may move with each message.
-  if (extra && !extra.isReplacement) return `${ends}\t${extra.tripId}\t${extra.startTime}`;
+  if (extra && !extra.isReplacement) {
+    const visits = [span.from, span.to].map((position) => earlierVisits(plan, stop, position));
+    return [ends, extra.tripId, extra.startTime, ...visits].join('\t');
+  }
   const times = `${departure[span.from]}\t${arrival[span.to]}`;
   return `${ends}\t${times}\t${hasTwin(plan, view, span) ? view.train.tripId : ''}`;
 }

@@ -134,6 +134,17 @@ describe('staying seated', () => {
 });
 
 describe('the id', () => {
+  test('differs for each round of an extra shuttle', () => {
+    const calls = ['Alder/', 'Birch/', 'Alder/', 'Birch/'].map((stopId, index) => ({
+      stopId,
+      time: at(`08:${index}0`),
+    }));
+    const snapshot = snapshotOf(plan, [runUpdate({ tripId: 'shuttle', state: 'NEW', calls })]);
+    const [{ trip, day }] = snapshot.overlay.values();
+    const idFrom = (from) => assembleJourney(snapshot, [{ trip, day, from, to: from + 1 }], {}, nowMs).id;
+    expect(idFrom(0)).not.toBe(idFrom(2));
+  });
+
   test('is the same for the same trains under new trip ids', async () => {
     const snapshot = snapshotOf(await timetableOf(network().trip('renamed', FIRST)));
     expect(journeyOf(['renamed', 'S1'], { snapshot }).id).toBe(commute.id);
