@@ -28,6 +28,7 @@ export const cutFigures = (page: Page) =>
         holder && screen.contains(holder);
         holder = holder.parentElement
       ) {
+        if (getComputedStyle(holder).display === 'contents') continue;
         const box = holder.getBoundingClientRect();
         if (left < box.left - 1 || right > box.right + 1) return true;
       }

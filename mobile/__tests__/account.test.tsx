@@ -4,8 +4,9 @@ import { lateJourney, SAMPLE_QUERY } from '@perron/dev-mobile/backend/sample-jou
 import { NETWORK } from '@perron/dev-mobile/backend/sample-network';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { press } from './support/planning';
 import { pass, renderApp, setOnline } from './support/render-app';
-import { ADDRESS, flip, press, renderWithAccounts, storeTrip, tripCards, type } from './support/saving';
+import { ADDRESS, flip, renderWithAccounts, storeTrip, tripCards, type } from './support/saving';
 
 const offering = (features) =>
   sampleBackend().on('GET /v1/network', () => ({
@@ -67,7 +68,7 @@ test('the threshold moves the trips that had the old one, and a refused change g
   await storeTrip(lateJourney(), { thresholdMin: 15 });
   const app = await renderWithAccounts('/');
   await app.signIn();
-  await press('10 min', 'radio');
+  await press('10', 'radio');
   expect(
     app.accounts
       .tripsOf(ADDRESS)

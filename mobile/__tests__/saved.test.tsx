@@ -7,16 +7,9 @@ import { SettableClock } from '@perron/dev/stand-ins/clock';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { device } from './support/device';
+import { press } from './support/planning';
 import { pass, renderApp, setOnline } from './support/render-app';
-import {
-  ADDRESS,
-  flip,
-  press,
-  renderWithAccounts,
-  saveFirstOption,
-  storeTrip,
-  tripCards,
-} from './support/saving';
+import { ADDRESS, flip, renderWithAccounts, saveFirstOption, storeTrip, tripCards } from './support/saving';
 
 const { alder, harbour } = STATIONS;
 const card = () => tripCards()[0];

@@ -6,14 +6,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
 import { openResults } from '../../lib/planner/links';
+import { press } from './planning';
 import { pass, renderApp } from './render-app';
 
 export const ADDRESS = 'ada@example.com';
-
-export async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await pass(50);
-}
 
 export async function flip(name: string) {
   const control = await screen.findByRole('switch', { name });

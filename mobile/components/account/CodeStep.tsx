@@ -7,6 +7,8 @@ import { useOnline } from '../../lib/query/online';
 import { size, space, typography } from '../../lib/theme';
 import { Button, Notice, Row, Text, TextField } from '../ui';
 
+const DIGITS = 6;
+
 interface Props {
   address: CodeRequest;
   onChangeAddress(): void;
@@ -31,7 +33,7 @@ export function CodeStep({ address, onChangeAddress, onSignedIn }: Props) {
 
   function type(text: string) {
     // A pasted code may come with spaces.
-    const digits = text.replace(/\D/g, '');
+    const digits = text.replace(/\D/g, '').slice(0, DIGITS);
     setCode(digits);
     setIncomplete(false);
     if (signIn.isError) signIn.reset();

@@ -21,7 +21,9 @@ export function IdentityCard() {
           <Text variant="small" color="muted">
             {t('account.signedInAs')}
           </Text>
-          <Text variant="label">{addressOf(user)}</Text>
+          <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
+            {addressOf(user)}
+          </Text>
         </View>
       </Card>
     );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../lib/theme';
 import { ListRow, SegmentedControl } from '../ui';
 
-const CHOICES_MIN = [3, 5, 10, 15];
+const CHOICES_MIN = [3, 5, 10, 15, 30];
 
 interface Props {
   thresholdMin: number;
@@ -24,8 +24,8 @@ export function ThresholdRow({ thresholdMin, onChange }: Props) {
       {onChange && (
         <View style={styles.choices}>
           <SegmentedControl
-            label={t('account.alerts.threshold')}
-            options={choices.map((minutes) => ({ value: minutes, label: t('common.minutes', { minutes }) }))}
+            label={t('account.alerts.thresholdChoice')}
+            options={choices.map((minutes) => ({ value: minutes, label: String(minutes) }))}
             value={thresholdMin}
             onChange={onChange}
           />

@@ -1,10 +1,11 @@
+import { dayOfJourney } from '@perron/domain/moved-journey';
 import { isRepeating, type Repetition } from '@perron/domain/repeats';
 import { localDay, weekdayOf } from '@perron/domain/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../lib/format/use-format';
 import type { DeviceTrip } from '../../lib/saved/device-trip';
-import { comingDays, daysOf } from '../../lib/saved/next-day';
+import { comingDays } from '../../lib/saved/next-day';
 import { WORKING_DAYS } from '../../lib/saved/trip-words';
 import { tripZone } from '../../lib/saved/use-saved-trips';
 import { useStations } from '../../lib/stations/use-stations';
@@ -31,7 +32,7 @@ export function RepeatSettings({ trip, nowMs, onChange }: Props) {
   const zone = tripZone(trip.journey, useStations());
   const { repeatDays = [], skipDates = [], pausedUntil } = trip;
   const [today, repeats] = [localDay(nowMs, zone), isRepeating(trip)];
-  const weekday = weekdayOf(daysOf(trip, zone).current);
+  const weekday = weekdayOf(dayOfJourney(trip.journey, zone));
   const usualDays = WORKING_DAYS.includes(weekday) ? WORKING_DAYS : [weekday];
 
   return (

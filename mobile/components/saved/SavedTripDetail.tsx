@@ -33,7 +33,7 @@ export function SavedTripDetail({
           {retimings(journey, words).map((text) => (
             <Notice key={text} tone="late" icon="clock-edit-outline" text={text} />
           ))}
-          <WayOut query={query} journey={journey} onSwapped={(id) => router.setParams({ id })} />
+          <WayOut query={query} journey={journey} trip={trip} onSwapped={(id) => router.setParams({ id })} />
         </>
       }
       action={

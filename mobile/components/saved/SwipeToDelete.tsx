@@ -1,11 +1,17 @@
-import { useState, type PropsWithChildren } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { radius, size, space, themedStyles } from '../../lib/theme';
 import { Icon, Text } from '../ui';
 
-export function SwipeToDelete({ onDelete, children }: PropsWithChildren<{ onDelete(): void }>) {
+interface Props {
+  onDelete(): void;
+  /** A swipe by mouse ends in a click on whatever it began on, so each press inside goes through `unlessSwiped`. */
+  children(unlessSwiped: (press: () => void) => void): ReactNode;
+}
+
+export function SwipeToDelete({ onDelete, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [swiping, setSwiping] = useState(false);
@@ -25,9 +31,7 @@ export function SwipeToDelete({ onDelete, children }: PropsWithChildren<{ onDele
         </View>
       )}
     >
-      {children}
-      {/* Takes the click in which a swipe by mouse ends. */}
-      {swiping && <View style={StyleSheet.absoluteFill} />}
+      {children((press) => swiping || press())}
     </Swipeable>
   );
 }

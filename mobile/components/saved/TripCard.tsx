@@ -1,4 +1,4 @@
-import { ridesOf } from '@perron/domain/journey-state';
+import { departureMs, ridesOf } from '@perron/domain/journey-state';
 import { localDay } from '@perron/domain/time';
 import { hasArrived } from '@perron/domain/watching';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +8,6 @@ import { sentence } from '../../lib/format/formatter';
 import { useJourneyWords } from '../../lib/journey/journey-words';
 import { countdownOf } from '../../lib/journey/outlook';
 import { outerStops } from '../../lib/journey/stops';
-import { useRouteTitle } from '../../lib/planner/use-route-title';
 import type { DeviceTrip } from '../../lib/saved/device-trip';
 import { repeatWords, tripStatus, whereKept } from '../../lib/saved/trip-words';
 import { tripZone } from '../../lib/saved/use-saved-trips';
@@ -17,8 +16,10 @@ import { useStations } from '../../lib/stations/use-stations';
 import { space } from '../../lib/theme';
 import { JourneySummary } from '../journey/JourneySummary';
 import { RemarkLines } from '../results/RemarkLines';
+import { StageStrip } from '../results/StageStrip';
 import { IconButton, PlatformSign, Row, RowsCard, Tag, Tappable, Text } from '../ui';
 import { AlertSwitch } from './AlertSwitch';
+import { SwipeToDelete } from './SwipeToDelete';
 import { tripRemarks } from './trip-remarks';
 
 interface Props {
@@ -34,16 +35,17 @@ export function TripCard({ trip, nowMs, onOpen, onSettings, onDelete }: Props) {
   const words = useJourneyWords();
   const { t, format } = words;
   const stations = useStations();
-  const { title, subtitle } = useRouteTitle(trip.query);
   const alerts = useTripAlerts(trip, nowMs);
   const userId = useAccount().user?.id;
   const kept = useOffer().signIn && whereKept(trip, userId);
 
   const zone = tripZone(journey, stations);
   const isAhead = !hasArrived(journey, nowMs);
-  const [boarding] = isAhead && journey.status !== 'cancelled' ? ridesOf(journey) : [];
+  const [first] = ridesOf(journey);
+  const boarding = first && nowMs < departureMs(first) && journey.status !== 'cancelled' && first;
   const [departure, arrival] = outerStops(journey).map(words.shownTime);
-  const route = t('journey.fromTo', { from: stations.placeName(trip.query.from), to: title });
+  const [from, to] = [stations.placeName(trip.query.from), stations.placeName(trip.query.to)];
+  const route = t('journey.fromTo', { from, to });
   const day = format.day(words.day(journey), zone);
   const repeats = repeatWords(trip, words);
   const status = tripStatus(t, trip, nowMs);
@@ -61,54 +63,56 @@ export function TripCard({ trip, nowMs, onOpen, onSettings, onDelete }: Props) {
   );
 
   return (
-    <RowsCard role="group" aria-label={route}>
-      <View>
-        <Tappable
-          aria-label={spoken}
-          accessibilityActions={[{ name: 'delete', label: t('saved.delete') }]}
-          onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete()}
-          onPress={onOpen}
-          style={styles.trip}
-        >
-          <View style={styles.route}>
-            <Text variant="label">{title}</Text>
-            <Text variant="small" color="muted">
-              {subtitle}
-            </Text>
+    <SwipeToDelete onDelete={onDelete}>
+      {(unlessSwiped) => (
+        <RowsCard role="group" aria-label={route}>
+          <View>
+            <Tappable
+              aria-label={spoken}
+              accessibilityActions={[{ name: 'delete', label: t('saved.delete') }]}
+              onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete()}
+              onPress={() => unlessSwiped(onOpen)}
+              style={styles.trip}
+            >
+              <Row style={styles.when}>
+                <Text variant="smallLabel" color={isAhead ? 'accentInk' : 'muted'}>
+                  {day}
+                </Text>
+                {repeats && <Tag icon="repeat" label={repeats} />}
+                {kept && <Tag label={t(`saved.kept.${kept}`)} />}
+              </Row>
+              <Text variant="label">{`${from}\u00A0→ ${to}`}</Text>
+              <JourneySummary
+                journey={journey}
+                countdown={isAhead ? countdownOf(journey, nowMs) : undefined}
+                words={words}
+                tag={<Tag {...status} />}
+              />
+              {boarding && (
+                <Row spread>
+                  <StageStrip journey={journey} />
+                  <PlatformSign platforms={boarding} caption={t('results.platform')} />
+                </Row>
+              )}
+              <RemarkLines remarks={remarks} />
+            </Tappable>
+            <IconButton
+              icon="dots-horizontal"
+              color="muted"
+              label={t('saved.settings.of', { route })}
+              onPress={() => unlessSwiped(onSettings)}
+              style={styles.settings}
+            />
           </View>
-          <View style={styles.when}>
-            <Row style={styles.day}>
-              <Text variant="smallLabel">{day}</Text>
-              {repeats && <Tag icon="repeat" label={repeats} />}
-              {kept && <Tag label={t(`saved.kept.${kept}`)} />}
-            </Row>
-            {boarding && <PlatformSign platforms={boarding} />}
-          </View>
-          <JourneySummary
-            journey={journey}
-            countdown={isAhead ? countdownOf(journey, nowMs) : undefined}
-            words={words}
-            tag={<Tag {...status} />}
-          />
-          <RemarkLines remarks={remarks} />
-        </Tappable>
-        <IconButton
-          icon="dots-horizontal"
-          color="muted"
-          label={t('saved.settings.of', { route })}
-          onPress={onSettings}
-          style={styles.settings}
-        />
-      </View>
-      {alerts && <AlertSwitch {...alerts} />}
-    </RowsCard>
+          {alerts && <AlertSwitch {...alerts} toggle={() => unlessSwiped(alerts.toggle)} />}
+        </RowsCard>
+      )}
+    </SwipeToDelete>
   );
 }
 
 const styles = StyleSheet.create({
   trip: { gap: space.sm, padding: space.md },
-  route: { paddingRight: space.xl },
-  when: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  day: { flex: 1 },
+  when: { marginRight: space.xxl, marginBottom: -space.xs, minHeight: space.lg },
   settings: { position: 'absolute', top: space.xs, right: space.sm },
 });

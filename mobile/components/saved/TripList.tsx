@@ -9,7 +9,6 @@ import { useTripActions } from '../../lib/saved/use-trip-actions';
 import { useStations } from '../../lib/stations/use-stations';
 import { space } from '../../lib/theme';
 import { BlankState, SectionHeading, usePullToRefresh, ZoneNotice } from '../ui';
-import { SwipeToDelete } from './SwipeToDelete';
 import { TripCard } from './TripCard';
 import { TripSettingsSheet } from './TripSettingsSheet';
 
@@ -49,15 +48,14 @@ export function TripList({ coming, past, nowMs, onRefresh, children }: Props) {
         renderItem={({ item: trip }) => (
           <View style={styles.item}>
             {trip === past[0] && <SectionHeading title={t('saved.past')} />}
-            <SwipeToDelete onDelete={() => remove(trip)}>
-              <TripCard
-                trip={trip}
-                nowMs={nowMs}
-                onOpen={() => openSavedTrip(trip.id)}
-                onSettings={() => setEditedId(trip.id)}
-                onDelete={() => remove(trip)}
-              />
-            </SwipeToDelete>
+
+            <TripCard
+              trip={trip}
+              nowMs={nowMs}
+              onOpen={() => openSavedTrip(trip.id)}
+              onSettings={() => setEditedId(trip.id)}
+              onDelete={() => remove(trip)}
+            />
           </View>
         )}
         ListEmptyComponent={

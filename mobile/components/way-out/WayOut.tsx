@@ -11,15 +11,18 @@ import { Notice } from '../ui';
 import { ReplacementCard } from './ReplacementCard';
 
 interface Props extends PlannedJourney {
+  /** By default, the saved trip that is this journey, if there is one. */
+  trip?: DeviceTrip;
   /** Gets the id of the trip that has taken a saved one's place. */
   onSwapped?(id: string): void;
 }
 
 /** The plan B of a journey, saved or not. It draws nothing while all is well. */
-export function WayOut({ query, journey, onSwapped = openSaved }: Props) {
+export function WayOut({ query, journey, trip, onSwapped = openSaved }: Props) {
   const words = useJourneyWords();
   const { save, swap } = useTripActions();
-  const saved = useSavedAs({ query, journey });
+  const found = useSavedAs({ query, journey });
+  const saved = trip ?? found;
   const { replacement, fallbacks = [], lastOfDay } = usePlanB({ query, journey }) ?? {};
   // A cancellation has its own notice.
   const missedChange = journey.status !== 'cancelled' && troubleWords(journey, words);

@@ -75,12 +75,16 @@ export function guidance(
     case 'alight': {
       const { ride, onward, nextStop } = step;
       const [next = endOf(ride)] = stopsBetween(nextStop ? [nextStop] : []);
-      const toChange = onward && t('journey.change', { duration: format.duration(onward.change.minutes) });
+      // A tight change has the warning.
+      const atEnd =
+        onward?.change.state === 'ok'
+          ? t('journey.change', { duration: format.duration(onward.change.minutes) })
+          : t('saved.onTheWay.arrival');
       return {
         headline,
         warning,
         detail: t('saved.onTheWay.nextStop', { name: words.name(next) }),
-        stops: [{ stop: endOf(ride), role: 'arrives', detail: toChange }, ...boarding(onward?.ride)],
+        stops: [{ stop: endOf(ride), role: 'arrives', detail: atEnd }, ...boarding(onward?.ride)],
       };
     }
   }

@@ -1,12 +1,15 @@
 import type { Journey } from '@perron/domain/journey';
 import { isRepeating } from '@perron/domain/repeats';
 import type { TripPreferences } from '@perron/domain/saved-trip';
-import { toInstant, type Clock } from '@perron/domain/time';
+import { DAY_MS, toInstant, toMs, type Clock } from '@perron/domain/time';
 import { randomUUID } from 'expo-crypto';
 import { isTrip, type DeviceTrip } from './device-trip';
 import type { TripStore } from './trip-store';
 
 type NewTrip = Omit<DeviceTrip, 'id' | 'createdAt' | 'syncState'>;
+
+/** A trip holds only so many skipped days, and a commuter keeps one for years. */
+const SKIPS_KEPT_MS = 7 * DAY_MS;
 
 const UNSYNCED = { syncState: 'local', queued: undefined, refusal: undefined, checkedAt: undefined } as const;
 
@@ -28,7 +31,10 @@ export function tripEdits(store: TripStore, clock: Clock) {
   /** With no change, it offers a refused trip to the server again. */
   function change(id: string, preferences: Partial<TripPreferences> = {}) {
     const trip = store.trip(id);
-    return store.commit(trip ? [queued({ ...trip, ...preferences })] : []);
+    if (!trip) return store.commit([]);
+    const { skipDates = [], ...changed } = { ...trip, ...preferences };
+    const recent = skipDates.filter((day) => toMs(day) > clock.now() - SKIPS_KEPT_MS);
+    return store.commit([queued({ ...changed, skipDates: recent })]);
   }
 
   function remove(id: string) {

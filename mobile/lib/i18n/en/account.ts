@@ -30,8 +30,9 @@ export default {
     evening: 'The evening before',
     eveningDetail: 'Only if works or a new timetable affect tomorrow’s trip',
     threshold: 'Delay threshold',
-    thresholdDetail: 'Alert me from {{minutes}} min late',
-    notAllowed: 'This device does not allow Perron’s notifications.',
+    thresholdChoice: 'Delay threshold in minutes',
+    thresholdDetail: 'Alert me from {{minutes}} minutes late',
+    notAllowed: 'This device does not yet allow Perron’s notifications.',
     notSaved: 'That change was not saved',
   },
   signIn: {

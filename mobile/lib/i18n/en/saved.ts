@@ -67,7 +67,6 @@ export default {
     skipDay: 'Skip {{day}}',
     pause: 'Pause for a holiday',
     pausedUntil: 'Paused up to and including {{date}}',
-    pauseRange: 'Choose a day within a year from today',
   },
   wayOut: {
     title: 'Take this instead',
@@ -91,6 +90,7 @@ export default {
     change: 'Connection departs {{when}}',
     alight: 'Get off {{when}}',
     walk: 'You arrive {{when}}',
+    arrival: 'Arrival',
     nextStop: 'Next stop: {{name}}',
     instead: 'Take the {{time}} instead',
     broken: 'You need another way',

@@ -33,8 +33,9 @@ export default {
     evening: 'De avond ervoor',
     eveningDetail: 'Alleen als werk of een nieuwe dienstregeling je reis van morgen raakt',
     threshold: 'Drempel voor vertraging',
+    thresholdChoice: 'Drempel voor vertraging in minuten',
     thresholdDetail: 'Meld vanaf {{minutes}} min vertraging',
-    notAllowed: 'Dit apparaat staat meldingen van Perron niet toe.',
+    notAllowed: 'Dit apparaat staat meldingen van Perron nog niet toe.',
     notSaved: 'Die wijziging is niet opgeslagen',
   },
   signIn: {

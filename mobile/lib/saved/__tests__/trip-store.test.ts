@@ -57,3 +57,11 @@ test('full storage keeps what it holds, says so, and takes the rest when there i
   await phone.restart();
   expect(phone.trains()).toEqual(['IC 1', 'IC 2', 'IC 3']);
 });
+
+test('years of skipped days do not pile up', async () => {
+  const phone = await testPhone(memoryServer());
+  await phone.edits.change(await phone.save('IC 1'), {
+    skipDates: ['2026-12-24', '2027-05-11', '2027-06-01'],
+  });
+  expect(phone.trips()[0].skipDates).toEqual(['2027-05-11', '2027-06-01']);
+});
