@@ -38,7 +38,8 @@ export function alertsFeature(context: Context, walking: Walking): Feature {
     async [ROUND_TASK](_payload, stopping) {
       const stopTimer = metrics.roundSeconds.startTimer();
       try {
-        metrics.checkedTrips.inc(await runRound(stopping));
+        const { checked } = await runRound(stopping);
+        metrics.checkedTrips.inc(checked);
         stopTimer();
       } catch (err) {
         // The next round is the retry. The queue's own would come ever later, and hold that one up.

@@ -25,7 +25,7 @@ const en = {
   onTime: (train: string, andLeaves: string) => `${train} is on time${andLeaves}.`,
   andLeaves: (time: string, spot?: string) => ` and leaves at ${time}${spot ? ` from ${spot}` : ''}`,
   arrives: (station: string, time: string) => `You reach ${station} at ${time}.`,
-  works: (train: string, title: string) => `Planned works affect the ${train}: ${title}.`,
+  works: (train: string, title: string) => `Planned works affect the ${train}${title && `: ${title}`}.`,
   mayNotRun: 'It may not run.',
 
   take: (leaves: string, arrives: string, spot?: string) =>
@@ -58,7 +58,7 @@ const nl: typeof en = {
   onTime: (train, andLeaves) => `${train} rijdt op tijd${andLeaves}.`,
   andLeaves: (time, spot) => ` en vertrekt om ${time}${spot ? ` van ${spot}` : ''}`,
   arrives: (station, time) => `Je bent om ${time} in ${station}.`,
-  works: (train, title) => `Werkzaamheden bij je rit van ${train}: ${title}.`,
+  works: (train, title) => `Werkzaamheden bij je rit van ${train}${title && `: ${title}`}.`,
   mayNotRun: 'Deze rit vervalt mogelijk.',
 
   take: (leaves, arrives, spot) =>

@@ -1,22 +1,20 @@
-import { isRide, type Journey, type Leg } from '@perron/domain/journey';
+import { isRide, type Journey, type Leg, type Ride, type Walk } from '@perron/domain/journey';
 import { outerLegs, ridesOf } from '@perron/domain/journey-state';
 import { toMs } from '@perron/domain/time';
 import { digest } from '../limits/digest';
 
 const NO_LIVE_TIMES = { expectedDep: undefined, expectedArr: undefined, cancelled: false };
+const BARE_WALK = { ...NO_LIVE_TIMES, path: undefined, streets: undefined } satisfies Partial<Walk>;
+const BARE_RIDE = {
+  ...NO_LIVE_TIMES,
+  stops: [],
+  platformActual: undefined,
+  arrivalPlatformActual: undefined,
+  joinSkipped: undefined,
+  disruptionIds: undefined,
+} satisfies Partial<Ride>;
 
-function asPlanned(leg: Leg): Leg {
-  if (!isRide(leg)) return { ...leg, ...NO_LIVE_TIMES, path: undefined, streets: undefined };
-  return {
-    ...leg,
-    ...NO_LIVE_TIMES,
-    stops: [],
-    platformActual: undefined,
-    arrivalPlatformActual: undefined,
-    joinSkipped: undefined,
-    disruptionIds: undefined,
-  };
-}
+const asPlanned = (leg: Leg): Leg => Object.assign({}, leg, isRide(leg) ? BARE_RIDE : BARE_WALK);
 
 /**
  * A journey as planned, from its first boarding to its last alighting. Travellers on the same trains have the

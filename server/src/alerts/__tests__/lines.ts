@@ -8,7 +8,7 @@ export const QUICK = { DELAY_CHECK_SECONDS: '0.1', GTFS_RT_POLL_SECONDS: '0.05' 
 export function lines(first = { IC1: 'Alder/4 08:00, Birch 08:30' }) {
   const feed = new GtfsFeed().platform('Alder/4').platform('Alder/6');
   feed
-    .trip('IC3', 'Alder/5 08:17, Birch 08:47')
+    .trip('IC3', 'Alder/5 08:17, Birch 09:02')
     .trip('S2', 'Birch 08:33, Harbour 09:00')
     .trip('S4', 'Birch 09:03, Harbour 09:30')
     .trip('S9', 'Elm 12:00, Fenwick 12:30')

@@ -97,7 +97,7 @@ describe('a new timetable', () => {
     });
     expect(kim.texts()).toEqual([
       '08:00 to Birch has new times: it leaves at 07:55 and arrives at 08:25.',
-      '08:00 to Birch is not running: the timetable has changed. Take the 08:17 from platform 5, arriving 08:47.',
+      '08:00 to Birch is not running: the timetable has changed. Take the 08:17 from platform 5, arriving 09:02.',
     ]);
   });
 
@@ -127,7 +127,7 @@ describe('a new timetable', () => {
 describe('the evening before', () => {
   const works = (about) =>
     alert({
-      title: 'Track renewal',
+      title: 'Track\0\nrenewal.',
       cause: 'MAINTENANCE',
       start: at('05:00'),
       end: at('12:00'),
@@ -147,7 +147,7 @@ describe('the evening before', () => {
     expect(kim.pushes()).toEqual([]);
     for (const moment of [at('19:00', EVE), at('21:00', EVE), at('07:00')]) await by(moment, onFirstTrain);
     expect(kim.texts()).toEqual([
-      'Planned works affect the 08:00 to Birch: Track renewal. Take the 08:17 from platform 5, arriving 08:47.',
+      'Planned works affect the 08:00 to Birch: Track renewal. Take the 08:17 from platform 5, arriving 09:02.',
     ]);
     expect([kim.reasons(), spared.reasons(), optedOut.reasons()]).toEqual([['works'], [], []]);
   });

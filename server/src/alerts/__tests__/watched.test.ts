@@ -41,12 +41,12 @@ describe('a push', () => {
     const tablet = await signedInPhone(server, { email: kim.email, platform: 'ios', locale: 'nl-NL' });
     await happen(cancelled('IC1'));
     expect(kim.texts()).toEqual([
-      '08:00 to Birch is cancelled. Take the 08:17 from platform 5, arriving 08:47.',
+      '08:00 to Birch is cancelled. Take the 08:17 from platform 5, arriving 09:02.',
     ]);
     expect(tablet.pushes()).toMatchObject([
       {
         platform: 'ios',
-        text: '08:00 naar Berk rijdt niet. Neem die van 08:17 vanaf spoor 5, aankomst 08:47.',
+        text: '08:00 naar Berk rijdt niet. Neem die van 08:17 vanaf spoor 5, aankomst 09:02.',
       },
     ]);
   });
@@ -55,7 +55,9 @@ describe('a push', () => {
     const kim = await watcher(server, { trips: 'IC1 S2' });
     await happen(delayed('IC1', 4));
     expect(kim.reasons()).toEqual(['missed_change']);
-    expect(kim.texts()[0]).toMatch(/^You'll miss your change at Birch\. Take the .*, arriving 09:30\.$/);
+    expect(kim.texts()).toEqual([
+      "You'll miss your change at Birch. Take the 09:03 instead, arriving 09:30.",
+    ]);
   });
 
   test('holds all that one check finds', async () => {

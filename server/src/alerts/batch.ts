@@ -1,0 +1,74 @@
+import { isRepeating } from '@perron/domain/repeats';
+import type { Told } from '@perron/domain/trip-news';
+import { isAmong } from '../db/bulk';
+import type { Context } from '../feature';
+import { groupBy } from '../gtfs/columns';
+import { onItsNextDay } from '../saved-trips/occurrence';
+import { outlineOf } from '../saved-trips/outline';
+import { findTripsWhere, updateTrips } from '../saved-trips/store';
+import { savedTrips, type StoredTrip } from '../saved-trips/tables';
+import type { Walking } from '../walking/walking';
+import { judge, observe, type Check, type Verdict } from './check';
+import { composePushes } from './compose';
+import { journeysOf, type DueTrip } from './due-trips';
+import { inTurns } from './in-turns';
+import { recordIdOf, recordVerdicts } from './record';
+
+/** Each distinct journey is read and brought up to date once, however many have saved it. */
+async function judgeAll({ db, log }: Context, check: Check, trips: DueTrip[]): Promise<Verdict[]> {
+  const companies = groupBy(trips, ({ outlineKey }) => outlineKey);
+  const saved = await journeysOf(
+    db,
+    [...companies.values()].map(([first]) => first),
+  );
+
+  const verdicts: Verdict[] = [];
+  const justTold = new Map<string, Told>();
+  await inTurns(companies.values(), log, (company) => {
+    const journey = saved.get(company[0].ref)?.journey;
+    if (!journey) return;
+    const observation = observe(check, outlineOf(journey));
+    for (const trip of company) {
+      const verdict = judge(check, observation, trip, justTold.get(recordIdOf(trip)) ?? trip.told ?? {});
+      if (verdict.told) justTold.set(recordIdOf(trip), verdict.told);
+      verdicts.push(verdict);
+    }
+  });
+  return verdicts;
+}
+
+const moveToNextDay = ({ db, log }: Context, { snapshot, nowMs }: Check, refs: number[]) =>
+  db.transaction(async (tx) => {
+    const trips = await findTripsWhere(tx, isAmong(savedTrips.ref, refs)).for('no key update', {
+      skipLocked: true,
+    });
+    const moved: StoredTrip[] = [];
+    await inTurns(trips, log, (trip) => {
+      const next = onItsNextDay(snapshot, trip, nowMs);
+      // Due now, this round still comes to it: after downtime its new day may be today.
+      if (next.day !== trip.day) moved.push({ ...next, dueAtMs: nowMs });
+    });
+    await updateTrips(tx, moved);
+  });
+
+export async function checkBatch(
+  context: Context,
+  walking: Walking,
+  check: Check,
+  trips: DueTrip[],
+): Promise<void> {
+  const verdicts = await judgeAll(context, check, trips);
+  const movesOn = ({ trip, row }: Verdict) => isRepeating(trip.repetition) && row.arrivalMs <= check.nowMs;
+  const pushes = await composePushes(context, walking, check, verdicts);
+  // News that reaches no device is not recorded, so a phone that registers a moment later still hears it.
+  const unlessUnheard = (verdict: Verdict) =>
+    verdict.news.length > 0 && !pushes.has(verdict.trip.ref) ? { ...verdict, told: undefined } : verdict;
+  await recordVerdicts(
+    context.db,
+    verdicts.filter((verdict) => !movesOn(verdict)).map(unlessUnheard),
+    pushes,
+  );
+
+  const arrived = verdicts.filter(movesOn).map(({ trip }) => trip.ref);
+  if (arrived.length > 0) await moveToNextDay(context, check, arrived);
+}
