@@ -1,22 +1,14 @@
 import type { Point } from '@perron/domain/geo';
 import type { Place } from '@perron/domain/place';
-import { stationPlace } from '@perron/domain/station';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFavourites, type UsualPlace } from '../../lib/favourites/use-favourites';
 import { usePosition } from '../../lib/location/use-position';
-import { useAddresses } from '../../lib/planner/use-addresses';
-import { useStationSuggestions } from '../../lib/stations/use-station-suggestions';
-import { useAnnouncement } from '../../lib/use-announcement';
-import { StarButton } from '../favourites/StarButton';
 import { PickOnMapSheet } from '../map/PickOnMapSheet';
-import { BlankState, Chip, SearchSheet, StationRows } from '../ui';
-import { AddressRows } from './AddressRows';
+import { Chip } from '../ui';
 import { KnownPlaces } from './KnownPlaces';
 import { PlaceChips } from './PlaceChips';
-
-/** With addresses on offer, the first of them should still show above the keyboard. */
-const STATIONS = { alone: 8, aboveAddresses: 5 };
+import { TypedSearch } from './TypedSearch';
 
 interface Props {
   title: string;
@@ -26,36 +18,15 @@ interface Props {
   onClose(): void;
 }
 
+/** Every way to choose a place: typing, a known place, the traveller's position or the map. */
 export function PlaceSearchSheet({ title, around, onPick, onClose }: Props) {
   const { t } = useTranslation();
   const { setUsual } = useFavourites();
   const { position } = usePosition();
-  const [typed, setTyped] = useState('');
   const [onMap, setOnMap] = useState(false);
   /** While home or work is being set, the next pick is for that, and not for the field. */
   const [setting, setSetting] = useState<UsualPlace>();
-
-  const addresses = useAddresses(typed, position ?? around);
-  const stations = useStationSuggestions(
-    typed,
-    addresses.offered ? STATIONS.aboveAddresses : STATIONS.alone,
-    position,
-  );
-  const found = [...stations.map(stationPlace), ...addresses.places];
-  const searching = typed.trim() !== '';
-  const heading = setting ? t(`favourites.${setting}.set`) : title;
-  useAnnouncement(
-    searching && addresses.state !== 'loading'
-      ? t('common.stationSearch.found', { count: found.length })
-      : undefined,
-  );
-
-  function stopSetting() {
-    setSetting(undefined);
-    setTyped('');
-  }
-
-  const leave = setting ? stopSetting : onClose;
+  const leave = setting ? () => setSetting(undefined) : onClose;
 
   function pick(place: Place) {
     if (setting) void setUsual(setting, place);
@@ -65,39 +36,22 @@ export function PlaceSearchSheet({ title, around, onPick, onClose }: Props) {
   }
 
   return (
-    <SearchSheet
-      title={heading}
-      placeholder={t(addresses.offered ? 'planner.search.placeholder' : 'common.stationSearch.placeholder')}
-      typed={typed}
-      onType={setTyped}
-      onSubmit={() => searching && found[0] && pick(found[0])}
+    <TypedSearch
+      title={setting ? t(`favourites.${setting}.set`) : title}
+      position={position}
+      around={around}
+      onPick={pick}
       onClose={leave}
       shortcuts={
-        <PlaceChips onLocated={pick}>
-          <Chip icon="map-outline" label={t('planner.search.pickOnMap')} onPress={() => setOnMap(true)} />
-        </PlaceChips>
+        <>
+          <PlaceChips onLocated={pick}>
+            <Chip icon="map-outline" label={t('map.pick.title')} onPress={() => setOnMap(true)} />
+          </PlaceChips>
+          {onMap && <PickOnMapSheet start={around} onPick={pick} onClose={() => setOnMap(false)} />}
+        </>
       }
     >
-      {!searching && !setting && <KnownPlaces onPick={pick} onSet={setSetting} />}
-      <StationRows
-        title={searching ? undefined : t('common.stationSearch.busiest')}
-        stations={stations}
-        near={position}
-        onPick={(station) => pick(stationPlace(station))}
-        trailing={(station) => <StarButton station={stationPlace(station)} />}
-        empty={
-          found.length === 0 &&
-          addresses.state === 'done' && (
-            <BlankState
-              icon="magnify"
-              title={t('planner.search.noMatch')}
-              text={t('planner.search.noMatchText')}
-            />
-          )
-        }
-      />
-      <AddressRows addresses={addresses} onPick={pick} />
-      {onMap && <PickOnMapSheet start={around} onPick={pick} onClose={() => setOnMap(false)} />}
-    </SearchSheet>
+      {!setting && <KnownPlaces onPick={pick} onSet={setSetting} />}
+    </TypedSearch>
   );
 }

@@ -1,6 +1,6 @@
 import { delayMinutes, punctuality } from '@perron/domain/delay';
 import type { Language } from '@perron/domain/language';
-import { clockTime, daysBetween, localDay, type Clock, type Moment } from '@perron/domain/time';
+import { clockTime, daysBetween, localDay, weekdayOf, type Clock, type Moment } from '@perron/domain/time';
 import { isPlatformChanged, type Platforms } from '@perron/domain/trip';
 import type { Day } from 'date-fns';
 import { format } from 'date-fns/format';
@@ -10,6 +10,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 
 const LOCALES = { en: enGB, nl };
+const SHORT_WEEKDAYS = { en: 'abbreviated', nl: 'short' } as const;
 const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
 
 export interface Timing {
@@ -29,7 +30,11 @@ export function shownMoment({ planned, expected, cancelled }: Timing): Moment {
 export function formatter(t: TFunction, language: Language, networkZone: string, clock: Clock) {
   const locale = LOCALES[language];
   const time = (moment: Moment, zone = networkZone) => clockTime(moment, zone);
-  const date = (day: string) => format(parseISO(day), 'EEE d MMM', { locale });
+  const weekday = (index: number, width?: 'wide') =>
+    locale.localize.day(index as Day, { width: width ?? SHORT_WEEKDAYS[language] });
+  // Dutch months come with a full stop, which timetables leave out.
+  const date = (day: string) =>
+    `${weekday(weekdayOf(day))} ${format(parseISO(day), 'd MMM', { locale }).replace('.', '')}`;
 
   function day(calendarDay: string, zone = networkZone) {
     const near = NEAR_DAYS[daysBetween(localDay(clock.now(), zone), calendarDay) + 1];
@@ -52,8 +57,7 @@ export function formatter(t: TFunction, language: Language, networkZone: string,
     moment: (moment: Moment, zone = networkZone) =>
       localDay(moment, zone) === localDay(clock.now(), zone) ? time(moment, zone) : dayAndTime(moment, zone),
     /** 0 is Sunday. */
-    weekday: (weekday: number, width: 'abbreviated' | 'wide' = 'abbreviated') =>
-      locale.localize.day(weekday as Day, { width }),
+    weekday,
 
     /** "1 h 5 min" */
     duration(totalMin: number): string {

@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { radius, themedStyles, useInk, type Ink } from '../../../lib/theme';
 
@@ -13,9 +14,9 @@ interface Props {
 }
 
 /** Always decoration: the words beside it, or its button's label, carry the meaning. */
-export function Icon({ name, color = 'accentInk', size = 'regular' }: Props) {
+export const Icon = memo(function Icon({ name, color = 'accentInk', size = 'regular' }: Props) {
   return <MaterialCommunityIcons name={name} size={SIZES[size]} color={useInk(color)} aria-hidden />;
-}
+});
 
 export function RingedIcon({ name, color = 'accentInk', size = 'medium' }: Props) {
   const styles = useStyles();

@@ -30,7 +30,6 @@ export default {
   },
   search: {
     placeholder: 'Station, address or place',
-    pickOnMap: 'Pick on map',
     addresses: 'Addresses and places',
     addressesOffline: 'Searching for addresses needs a connection.',
     addressesFailed: 'Addresses did not load.',

@@ -32,7 +32,6 @@ export default {
   },
   search: {
     placeholder: 'Station, adres of plek',
-    pickOnMap: 'Kies op de kaart',
     addresses: 'Adressen en plekken',
     addressesOffline: 'Om adressen te zoeken is verbinding nodig.',
     addressesFailed: 'Adressen laden is niet gelukt.',
