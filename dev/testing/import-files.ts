@@ -30,5 +30,5 @@ const COLUMNS = [
 ];
 
 /** As OpenAddresses publishes them. */
-export const addressCsv = (addresses: Address[], header = true) =>
-  stringify(addresses, { header, columns: COLUMNS.map((key) => ({ key, header: key.toUpperCase() })) });
+export const addressCsv = (addresses: Address[]) =>
+  stringify(addresses, { header: true, columns: COLUMNS.map((key) => ({ key, header: key.toUpperCase() })) });
