@@ -13,8 +13,8 @@ interface SearchOptions {
 
 interface StationMatch<S> {
   station: S;
-  /** Found only by forgiving a slip. */
-  corrected: boolean;
+  /** 0 if it fits as typed, 1 with a slip in a whole word, 2 with a slip in a word that is cut short as well. */
+ doubt: number;
 }
 
 interface Name<S> {
@@ -25,7 +25,7 @@ interface Name<S> {
 }
 
 /** A tenfold in departures, or in distance, weighs 1. */
-const SCORE = { wholeName: 40, code: 20, startOfName: 2, wholeWords: 1, corrected: -100 };
+const SCORE = { wholeName: 40, code: 20, startOfName: 2, wholeWords: 1, doubt: -100 };
 const NEARBY_M = 3000;
 const SHORTEST_CORRECTED = 3;
 
@@ -75,7 +75,7 @@ function best<S extends Searchable>(fits: Map<S, number>, limit: number, near?: 
     let score = fitting + Math.log10(1 + station.dailyDepartures) - station.name.length / 1e6;
     if (near && score > toBeat) score -= Math.log10(1 + distanceM(near, station) / NEARBY_M);
     if (score <= toBeat) return;
-    top.push({ station, corrected: fitting < 0, score });
+    top.push({ station, doubt: Math.abs(Math.round(fitting / SCORE.doubt)), score });
     top.sort((a, b) => b.score - a.score).splice(limit);
   });
   return top;
@@ -92,10 +92,10 @@ export function stationMatcher<S extends Searchable>(stations: readonly S[]) {
     if (!joined) return [];
     const fits = new Map(codes.startingWith(`${joined} `).map((station) => [station, SCORE.code]));
 
-    function gather(words: string[], bonus = 0) {
+    function gather(words: string[], doubt = 0) {
       const longestFirst = [...words].sort((a, b) => b.length - a.length);
       for (const name of index.startingWith(longestFirst[0] ?? '')) {
-        const score = (fit(name, longestFirst) ?? -Infinity) + bonus;
+        const score = (fit(name, longestFirst) ?? -Infinity) + doubt * SCORE.doubt;
         if (score > (fits.get(name.station) ?? -Infinity)) fits.set(name.station, score);
       }
     }
@@ -112,7 +112,7 @@ export function stationMatcher<S extends Searchable>(stations: readonly S[]) {
         if (unknown.some((other) => other !== word) || /^\d+$/.test(word)) return;
         const mayBeCutShort = nothingYet && word.length > SHORTEST_CORRECTED;
         for (const correction of index.words.filter(oneSlipFrom(word, mayBeCutShort))) {
-          gather([...typed.slice(0, at), correction, ...typed.slice(at + 1)], SCORE.corrected);
+          gather([...typed.slice(0, at), correction, ...typed.slice(at + 1)], correction.length > word.length + 1 ? 2 : 1);
         }
       });
     }

@@ -1,7 +1,7 @@
 import { nearest, type Point } from '@perron/domain/geo';
 import { baseLanguage } from '@perron/domain/language';
 import type { Credit } from '@perron/domain/network';
-import { NamedPoint, PlaceList, PlaceQuery, PointQuery, type Place } from '@perron/domain/place';
+import { NamedPoint, PlaceList, PlaceQuery, PointQuery } from '@perron/domain/place';
 import { stationName, stationPlace } from '@perron/domain/station';
 import { stationMatcher } from '@perron/domain/station-search';
 import type { Request } from 'express';
@@ -49,23 +49,17 @@ export function placesFeature(context: Context): PlacesFeature {
     },
     async ({ query: { q, near }, request, response }) => {
       const index = stationIndex();
-      const stationMatches = index.match(q, { near });
-      const matches = (await imported.read((db) => findPlaces(db, q, { near, hub: index.busiest }))) ?? [];
-      const stationsWhere = (corrected: boolean): Place[] =>
-        stationMatches
-          .filter((match) => match.corrected === corrected)
-          .map(({ station }) => ({ ...stationPlace(station), label: nameFor(request, station) }));
-      const placesWhere = (exact: boolean) =>
-        matches.filter((match) => match.exact === exact).map(({ place }) => place);
+      const matches = await imported.read((db) => findPlaces(db, q, { near, hub: index.busiest }));
+      // Stations come before places that are as sure as they are, but not before surer ones.
+      const ranked = [
+        ...index.match(q, { near }).map(({ station, doubt }) => ({
+          place: { ...stationPlace(station), label: nameFor(request, station) },
+          doubt,
+        })),
+        ...(matches ?? []).map(({ place, exact, doubt }) => ({ place, doubt: exact ? 0 : doubt === 0 ? 1 : 2 })),
+      ];
       response.vary('Accept-Language');
-      return {
-        places: [
-          ...stationsWhere(false),
-          ...placesWhere(true),
-          ...stationsWhere(true),
-          ...placesWhere(false),
-        ],
-      };
+      return { places: ranked.sort((a, b) => a.doubt - b.doubt).map(({ place }) => place) };
     },
   );
 

@@ -8,6 +8,7 @@
  */
 import type { Point } from '@perron/domain/geo';
 import { searchWords, wordForms } from '@perron/domain/search-text';
+import { doorPoint } from './door';
 import { BLOCKS, Grid } from './grid';
 import type { PlaceRow } from './tables';
 import { compact, hasDigit, isNumber, runTogether, wholeName, withShortSuffix } from './words';
@@ -29,23 +30,35 @@ const wholeNameKey = (words: string[]) => WHOLE_NAME + cut(wholeName(words), WHO
 const cut = (word: string, length: number) =>
   word.slice(0, (word.codePointAt(length - 1) ?? 0) > 0xffff ? length + 1 : length);
 
+/** Once a start is there, so are all shorter ones. */
+function addStarts(keys: Set<string>, field: string, word: string): void {
+  for (let length = Math.min(word.length, KEY_LENGTH); length > 0; length--) {
+    const key = field + cut(word, length);
+    if (keys.has(key) && key.length === length + 1) return;
+    keys.add(key);
+  }
+}
+
+function addDoorText(keys: Set<string>, text: string): void {
+  const whole = compact(text);
+  addStarts(keys, DOOR, whole);
+  if (whole !== text) for (const part of searchWords(text).filter(isNumber)) addStarts(keys, DOOR, part);
+}
+
 export function placeKeys({ name, town, doors, lat, lon }: PlaceRow): string {
   const keys = new Set([wholeNameKey(searchWords(name))]);
-  function addStarts(field: string, word: string) {
-    for (let length = Math.min(word.length, KEY_LENGTH); length > 0; length--) {
-      keys.add(field + cut(word, length));
-    }
+  for (const forms of wordForms(name)) for (const form of forms) addStarts(keys, NAME, form);
+  for (const forms of wordForms(town)) for (const form of forms) addStarts(keys, TOWN, form);
+  const [postcodes, cells] = [new Set<string>(), new Set<number>()];
+  for (const door of doors) {
+    const point = doorPoint(door);
+    addDoorText(keys, door[0]);
+    postcodes.add(door[1]);
+    cells.add(BLOCKS.cellAt(point.lat, point.lon));
   }
-  for (const form of wordForms(name).flat()) addStarts(NAME, form);
-  for (const form of wordForms(town).flat()) addStarts(TOWN, form);
-  for (const text of new Set(doors.flatMap(([number, postcode]) => [number, postcode]))) {
-    const whole = compact(text);
-    addStarts(DOOR, whole);
-    if (whole !== text) for (const part of searchWords(text).filter(isNumber)) addStarts(DOOR, part);
-  }
+  for (const postcode of postcodes) addDoorText(keys, postcode);
+  for (const cell of cells) keys.add(cellKey(BLOCKS, cell));
   for (const grid of GRIDS) keys.add(cellKey(grid, grid.cellAt(lat, lon)));
-  for (const cell of new Set(doors.map((door) => BLOCKS.cellAt(door[2], door[3]))))
-    keys.add(cellKey(BLOCKS, cell));
   return [...keys].join(' ');
 }
 

@@ -1,5 +1,6 @@
 import type { Place } from '@perron/domain/place';
-import type { Door, PlaceRow } from './tables';
+import { doorPoint, type Door } from './door';
+import type { PlaceRow } from './tables';
 
 /** French and English put the number before the street. */
 const NUMBER_FIRST =
@@ -13,7 +14,8 @@ export const streetLine = (street: string, number: string) =>
 /** A named place or a street as a whole or, given one of the street's doors, that address. */
 export function describePlace(row: PlaceRow, door?: Door): Place {
   const { type, name, town } = row;
-  const [number, postcode, lat, lon] = door ?? ['', '', row.lat, row.lon];
+  const [number, postcode] = door ?? ['', ''];
+  const { lat, lon } = door ? doorPoint(door) : row;
   const isHouse = type === 'address' && number !== '';
   const detail = isHouse ? postcode && joined([postcode, town], ' ') : row.detail;
   const label = joined([isHouse ? streetLine(name, number) : name, name === town ? '' : town], ', ');

@@ -1,5 +1,5 @@
 import { searchWords } from '@perron/domain/search-text';
-import type { Door } from './tables';
+import type { Door } from './door';
 import { compact, withShortSuffix } from './words';
 
 /** What it costs to overlook part of what was typed. Distance takes off up to 3, so it never outweighs most. */

@@ -2,6 +2,7 @@ import { distanceM, type Point } from '@perron/domain/geo';
 import type { Place } from '@perron/domain/place';
 import { getTableColumns, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
+import { doorPoint } from './door';
 import { withinQuery } from './keys';
 import { describePlace } from './labels';
 import { places } from './tables';
@@ -22,9 +23,8 @@ export async function placeAt(db: Database, point: Point): Promise<Place | undef
   let leastM = REACH_M;
   for (const row of rows) {
     for (const door of row.doors) {
-      const [number, , lat, lon] = door;
-      const awayM =
-        distanceM(point, { lat, lon }) + HANDICAP_M[row.type === 'poi' ? 'poi' : number ? 'house' : 'street'];
+      const kind = row.type === 'poi' ? 'poi' : door[0] ? 'house' : 'street';
+      const awayM = distanceM(point, doorPoint(door)) + HANDICAP_M[kind];
       if (awayM < leastM) [best, leastM] = [describePlace(row, door), awayM];
     }
   }

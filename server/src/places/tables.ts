@@ -9,11 +9,9 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
+import type { Door } from './door';
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
-
-/** The number is '' for a point that only shows where a street runs. A named place has its street in it too. */
-export type Door = [number: string, postcode: string, lat: number, lon: number];
 
 /**
  * A street of one town with all its doors, or one named place. With a row for each street, and not for each

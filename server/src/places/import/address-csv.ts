@@ -1,94 +1,92 @@
-import { pipeline, Readable } from 'node:stream';
-import { CsvError, parse } from 'csv-parse';
-import { joined } from '../labels';
-import { findHeader, type Header } from './csv-header';
-import { emptyBatch, tidy, UnreadableFile, type Batch, type Spot } from './source';
+import type { Readable } from 'node:stream';
+import { searchWords } from '@perron/domain/search-text';
+import { CsvReader, type Row } from '../../gtfs/csv';
+import { FeedError, Problems } from '../../gtfs/problems';
+import { emptyBatch, tidy, UnreadableFile, type Batch, type SourceCredit, type Spot } from './source';
 
-const ROWS_PER_BATCH = 5000;
-const HEADER_WITHIN = 16_384;
-const LONGEST_ROW = 65_536;
+const NEEDS = ['street', 'number', 'lat', 'lon'] as const;
+const MAY = ['suffix', 'postcode', 'city'] as const;
+type Column = (typeof NEEDS | typeof MAY)[number];
+
+/** Columns go by OpenAddresses' names. These are the French register's, and others that people give them. */
+const OTHER_NAMES: Record<Column, string[]> = {
+  street: ['nom_voie', 'voie_nom', 'street_name', 'addr:street'],
+  number: ['numero', 'house_number', 'addr:housenumber'],
+  lat: ['latitude'],
+  lon: ['long', 'lng', 'longitude'],
+  suffix: ['rep', 'suffixe'],
+  postcode: ['code_postal', 'postal_code', 'zip', 'addr:postcode'],
+  city: ['nom_commune', 'commune_nom', 'town', 'addr:city'],
+};
+
+const FRENCH_REGISTER = {
+  name: 'Base Adresse Nationale',
+  url: 'https://adresse.data.gouv.fr',
+  licence: 'Licence Ouverte',
+};
+/** Each of its sources has a licence of its own. */
+const OPEN_ADDRESSES: SourceCredit = { name: 'OpenAddresses', url: 'https://openaddresses.io' };
+
+const plain = (name: string) => searchWords(name).join('');
+
+const columnOf = (name: string) =>
+  Object.entries(OTHER_NAMES).find(([, others]) => others.map(plain).includes(plain(name)))?.[0] ??
+  plain(name);
 
 /** Either mark is the decimal one: no coordinate is large enough to have its thousands marked. */
-function degrees(text: string | undefined, most: number): number | undefined {
-  const value = Number(text?.trim().replace(',', '.').replace('−', '-') || NaN);
+function degrees(text: string, most: number): number | undefined {
+  const value = Number(text) || Number(text.replace(',', '.').replace('−', '-') || NaN);
   return Math.abs(value) <= most ? value : undefined;
 }
 
 /** Registers write 0 or 99999 for a place without numbers, and data frames write 12 as 12.0. */
-const houseNumber = (number: string, suffix: string) =>
-  /^(0|99999)?$/.test(number) ? '' : joined([number.replace(/[.,]0+$/, ''), suffix], ' ');
+function houseNumber(text: string, suffix: string): string {
+  const number = text.replace(/[.,]0+$/, '');
+  if (number === '' || number === '0' || number === '99999') return '';
+  return suffix ? `${number} ${suffix}` : number;
+}
 
-/** The address, or why the row is none. */
-function readRow(row: string[], { columns, width }: Header): Spot | string {
-  if (row.length > width && row.slice(width).some(tidy)) return 'more values than the header has columns';
-  const name = tidy(row[columns.street]);
-  const lat = degrees(row[columns.lat], 90);
-  const lon = degrees(row[columns.lon], 180);
+/** The address, or what the row lacks. */
+function readRow(row: Row<Column>): Spot | string {
+  const name = tidy(row.street);
+  const lat = degrees(row.lat, 90);
+  const lon = degrees(row.lon, 180);
   if (!name) return 'no street';
   if (lat === undefined || lon === undefined || (lat === 0 && lon === 0))
     return 'no latitude and longitude in degrees';
-  const cell = (at: number) => (at < 0 ? '' : tidy(row[at]));
-  const number = houseNumber(cell(columns.number), cell(columns.suffix));
-  return {
-    type: 'address',
-    name,
-    number,
-    postcode: cell(columns.postcode),
-    town: cell(columns.town),
-    lat,
-    lon,
-  };
-}
-
-async function* decode(bytes: Readable): AsyncGenerator<string, void> {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
-  let text = '';
-  for await (const chunk of bytes) {
-    text += decoder.decode(chunk as Buffer, { stream: true });
-    if (text.length < HEADER_WITHIN) continue;
-    yield text;
-    text = '';
-  }
-  yield text + decoder.decode();
+  const number = houseNumber(tidy(row.number), tidy(row.suffix));
+  return { type: 'address', name, number, postcode: tidy(row.postcode), town: tidy(row.city), lat, lon };
 }
 
 /** Reads addresses as OpenAddresses and the French register publish them, also after a spreadsheet has had them. */
 export async function* readAddressCsv(bytes: Readable): AsyncGenerator<Batch> {
-  const text = decode(bytes);
-  const start = (await text.next()).value ?? '';
-  if (/^\s*[{[]/.test(start))
-    throw new UnreadableFile('It is JSON. Take the CSV edition of these addresses.');
-  const header = findHeader(start);
-  const parser = parse({
-    delimiter: header.delimiter,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    from_line: header.line + 1,
-    relax_column_count: true,
-    relax_quotes: true,
-    max_record_size: LONGEST_ROW,
-  });
-  parser.write(start);
-  // The loop below meets the pipeline's error.
-  pipeline(Readable.from(text), parser, () => undefined);
+  let batch = emptyBatch(OPEN_ADDRESSES);
+  function noteColumn(name: string): string {
+    if (['nomvoie', 'voienom'].includes(plain(name))) batch.credit = FRENCH_REGISTER;
+    return columnOf(name);
+  }
+  function visit(row: Row<Column>, line: number, hasSurplus: boolean): undefined {
+    const spot = hasSurplus ? 'more values than the header has columns' : readRow(row);
+    if (typeof spot === 'string') batch.skipped.push({ where: `line ${line}`, why: spot });
+    else batch.spots.push(spot);
+  }
 
-  let batch = emptyBatch(header.credit);
-  let line = header.line;
+  const csv = new CsvReader(
+    { file: 'The CSV', needs: NEEDS, may: MAY, columnOf: noteColumn },
+    visit,
+    new Problems(),
+  );
+  const decoder = new TextDecoder('utf-8', { fatal: true });
   try {
-    for await (const row of parser as AsyncIterable<string[]>) {
-      const spot = readRow(row, header);
-      line++;
-      if (typeof spot !== 'string') batch.spots.push(spot);
-      else if (row.some(tidy)) batch.skipped.push({ where: `line ${line}`, why: spot });
-      if (line % ROWS_PER_BATCH > 0) continue;
+    for await (const chunk of bytes) {
+      csv.write(decoder.decode(chunk as Buffer, { stream: true }));
       yield batch;
-      batch = emptyBatch(header.credit);
+      batch = emptyBatch(batch.credit);
     }
+    csv.write(decoder.decode());
+    csv.end();
   } catch (error) {
-    if (!(error instanceof CsvError)) throw error;
-    const from = header.line + parser.info.records + 1;
-    throw new UnreadableFile(
-      `Line ${from} opens a quote that is never closed, or is over ${LONGEST_ROW} characters long.`,
-    );
+    throw error instanceof FeedError ? new UnreadableFile(error.message) : error;
   }
   yield batch;
 }

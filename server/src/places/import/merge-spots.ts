@@ -1,5 +1,6 @@
 import { distanceM, nearest } from '@perron/domain/geo';
 import { groupBy } from '../../gtfs/columns';
+import { doorAt } from '../door';
 import { BLOCKS } from '../grid';
 import { joined } from '../labels';
 import type { PlaceRow } from '../tables';
@@ -15,6 +16,7 @@ const SAME_TOWN_M = 500;
 function neighbourhoods(spots: Spot[]): Iterable<Spot[]> {
   const cellOf = ({ lat, lon }: Spot) => BLOCKS.cellAt(lat, lon);
   const unseen = new Set(spots.map(cellOf));
+  if (unseen.size === 1) return [spots];
   const firstCells = new Map<number, number>();
   for (const first of unseen) {
     const cells = [first];
@@ -51,46 +53,59 @@ function withoutDoubles(spots: Spot[]): Spot[] {
   });
 }
 
-const rounded = (degrees: number) => Math.round(degrees * 1e6) / 1e6;
+/** Where a postcode has two parts, the second changes along the street. */
+function streetPostcode(spots: Spot[], middle: Spot): string {
+  const postcode = middle.postcode || (spots.find((spot) => spot.postcode)?.postcode ?? '');
+  const isShared = spots.every((spot) => !spot.postcode || spot.postcode === postcode);
+  return isShared ? postcode : postcode.replace(/ .*|(?<=^\d{4})\D+$/, '');
+}
+
+/** The spot that is halfway along the street's longer side. */
+function middleOf(spots: Spot[]): Spot {
+  const lats = Float64Array.from(spots.map(({ lat }) => lat)).sort();
+  const lons = Float64Array.from(spots.map(({ lon }) => lon)).sort();
+  const [half, last] = [spots.length >> 1, spots.length - 1];
+  const runsNorth = lats[last] - lats[0] > lons[last] - lons[0];
+  return spots.find(({ lat, lon }) => (runsNorth ? lat === lats[half] : lon === lons[half])) ?? spots[0];
+}
 
 function toRow(spots: Spot[]): PlaceRow {
   const { type, name, town } = spots[0];
-  const mean = (axis: 'lat' | 'lon') => spots.reduce((sum, spot) => sum + spot[axis], 0) / spots.length;
-  const centre = { lat: mean('lat'), lon: mean('lon') };
-  const { lat, lon, number } = nearest(spots, centre) ?? spots[0];
-  // Where a postcode has two parts, the second changes along the street.
-  const postcode =
-    nearest(
-      spots.filter((spot) => spot.postcode),
-      centre,
-    )?.postcode ?? '';
-  const shared = spots.every((spot) => !spot.postcode || spot.postcode === postcode)
-    ? postcode
-    : postcode.replace(/ .*|(?<=^\d{4})\D+$/, '');
+  const middle = middleOf(spots);
+  const postcode = streetPostcode(spots, middle);
+  const detail = joined(
+    [type === 'poi' ? middle.number : '', postcode && joined([postcode, town], ' ')],
+    ', ',
+  );
   return {
     type,
     name,
     town,
-    detail: joined([type === 'poi' ? number : '', shared && joined([shared, town], ' ')], ', '),
-    lat: rounded(lat),
-    lon: rounded(lon),
+    detail,
+    lat: middle.lat,
+    lon: middle.lon,
     size: spots.length,
-    doors: spots
-      .toSorted((a, b) => (parseInt(a.number) || 0) - (parseInt(b.number) || 0))
-      .map((spot) => [spot.number, spot.postcode, rounded(spot.lat), rounded(spot.lon)]),
+    doors: spots.map(doorAt),
   };
+}
+
+/** Stretches that lie apart are still one street if the post says so. */
+function joinStretches(stretches: Spot[][]): Spot[][] {
+  const streets = groupBy(stretches, (stretch) => {
+    const [{ postcode, town }] = stretch;
+    return postcode && town ? `${postcode} ${town}` : stretch;
+  });
+  return [...streets.values()].map((own) => (own.length > 1 ? withoutDoubles(own.flat()) : own[0]));
 }
 
 /** Makes streets, or named places, of spots that share a name. Where they disagree, the earlier one is right. */
 export function mergeSpots(namesakes: Spot[], towns: Towns): PlaceRow[] {
-  return [...neighbourhoods(namesakes)].flatMap((neighbours) => {
+  const stretches = [...neighbourhoods(namesakes)].flatMap((neighbours) => {
     const spots = withoutDoubles(neighbours);
     const inTown = spots.filter(({ town }) => town);
     for (const spot of spots) spot.town ||= nearest(inTown, spot, SAME_TOWN_M)?.town ?? towns.at(spot);
-    const places =
-      spots[0].type === 'poi'
-        ? spots.map((spot) => [spot])
-        : groupBy(spots, ({ town }) => town.toLowerCase()).values();
-    return [...places].map(toRow);
+    return [...groupBy(spots, ({ town }) => town).values()];
   });
+  const places = namesakes[0].type === 'poi' ? stretches.flat().map((spot) => [spot]) : joinStretches(stretches);
+  return places.map(toRow);
 }

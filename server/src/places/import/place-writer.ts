@@ -1,69 +1,89 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { searchWords } from '@perron/domain/search-text';
-import { getTableColumns, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/database';
+import { doorAt, doorPoint } from '../door';
 import { placeKeys, WORD_FIELDS } from '../keys';
-import { places, placeWords } from '../tables';
+import { places, placeWords, type PlaceRow } from '../tables';
 import { wholeName } from '../words';
 import { mergeSpots } from './merge-spots';
 import type { Spot } from './source';
 import { insertMany, Staging } from './staging';
 import { Towns } from './towns';
 
-/** Without its field names, a spot takes half the room in the staging table. */
-const pack = ({ type, name, number, postcode, town, lat, lon }: Spot) =>
-  [type, name, number, postcode, town, lat, lon] as const;
-type Packed = ReturnType<typeof pack>;
-const unpack = ([type, name, number, postcode, town, lat, lon]: Packed): Spot => ({
-  type,
-  name,
-  number,
-  postcode,
-  town,
-  lat,
-  lon,
-});
+/** Spots that follow one another in a file, and differ only in their doors. */
+type Run = Pick<PlaceRow, 'type' | 'name' | 'town' | 'doors'>;
+
+const LONGEST_RUN = 30;
+const ROWS_PER_TURN = 100;
+
+/** A square degree at a time is merged, so that a country's commonest street name need not fit in memory. */
+const squareOf = ({ lat, lon }: Spot) => Math.floor(lat) * 360 + Math.floor(lon);
+
+function spotsOf(runs: Run[]): Spot[] {
+  const spots = [];
+  for (const { type, name, town, doors } of runs) {
+    for (const door of doors) {
+      const { lat, lon } = doorPoint(door);
+      spots.push({ type, name, number: door[0], postcode: door[1], town, lat, lon });
+    }
+  }
+  return spots;
+}
 
 /** Gathers an import's spots, then merges them into the places that are there. */
 export async function placeWriter(tx: Transaction) {
-  const staging = await Staging.create<Packed>(tx, 'staged_spots');
+  const staging = await Staging.create<Run>(tx, 'staged_spots', ({ doors }) => doors.length);
   const towns = new Towns();
-  let last = { name: '', whole: '' };
 
-  /** Takes these families out of the table, and puts their spots after the new ones. */
-  async function reopen(families: Map<string, Packed[]>) {
-    const { keys, ...columns } = getTableColumns(places);
+  /** Takes these families out of the table, and adds what they held to their runs, which end up newest first. */
+  async function reopen(families: Map<string, Run[]>) {
+    const { family, type, name, town, doors } = places;
     const rows = await tx
       .delete(places)
-      .where(sql`${places.family} = any(${sql.param([...families.keys()])})`)
-      .returning(columns);
-    for (const { family, type, name, town, doors } of rows) {
-      const spots = families.get(family);
-      for (const [number, postcode, lat, lon] of doors)
-        spots?.push([type, name, number, postcode, town, lat, lon]);
+      .where(sql`${family} = any(${sql.param([...families.keys()])})`)
+      .returning({ family, type, name, town, doors });
+    for (const runs of families.values()) runs.reverse();
+    for (const row of rows) families.get(row.family)?.push(row);
+  }
+
+  /** It pauses now and then, so that the insert that runs beside it gets sent. */
+  async function merge(families: Map<string, Run[]>) {
+    const rows = [];
+    for (const [family, runs] of families) {
+      for (const row of mergeSpots(spotsOf(runs), towns)) {
+        if (rows.push({ ...row, family, keys: placeKeys(row) }) % ROWS_PER_TURN === 1) await nextTurn();
+      }
     }
+    return rows;
   }
 
   return {
     async add(spots: Spot[]): Promise<void> {
-      for (const spot of spots) {
-        if (spot.name !== last.name) last = { name: spot.name, whole: wholeName(searchWords(spot.name)) };
-        towns.note(spot);
-        // A square degree at a time, so that a country's commonest street name need not fit in memory.
-        staging.add(`${Math.floor(spot.lat)} ${Math.floor(spot.lon)} ${spot.type} ${last.whole}`, pack(spot));
+      for (let from = 0, to = 0; from < spots.length; from = to) {
+        const { type, name, town } = spots[from];
+        const square = squareOf(spots[from]);
+        const doors = [];
+        for (; to < spots.length && doors.length < LONGEST_RUN; to++) {
+          const spot = spots[to];
+          if (spot.name !== name || spot.town !== town || spot.type !== type || squareOf(spot) !== square)
+            break;
+          towns.note(spot);
+          doors.push(doorAt(spot));
+        }
+        staging.add(`${square} ${type} ${wholeName(searchWords(name))}`, { type, name, town, doors });
       }
       await staging.flushIfFull();
     },
 
     async finish(onProgress: (share: number) => void): Promise<void> {
+      let merged: object[] = [];
       for await (const [families, share] of staging.groups()) {
-        for (const spots of families.values()) spots.reverse();
         await reopen(families);
-        const rows = [...families].flatMap(([family, newestFirst]) =>
-          mergeSpots(newestFirst.map(unpack), towns).map((row) => ({ ...row, family, keys: placeKeys(row) })),
-        );
-        await insertMany(tx, places, rows);
+        [, merged] = await Promise.all([insertMany(tx, places, merged), merge(families)]);
         onProgress(share);
       }
+      await insertMany(tx, places, merged);
       await tx.execute(sql`
         insert into ${placeWords}
         select distinct key from ${places}, unnest(tsvector_to_array(keys)) key

@@ -16,6 +16,7 @@ const OTHER_FORMATS: [RegExp, string][] = [
     'It is compressed, but not with gzip. Unpack it first.',
   ],
   [/^\s*<(!doctype|html)/i, 'It is a web page, so its download has probably failed.'],
+  [/^\s*[{[]\s*["{]/, 'It is JSON. Take the CSV edition of these addresses.'],
   [/^\s*</, 'It is XML. Convert OpenStreetMap data with: osmium cat FILE -o map.osm.pbf'],
 ];
 

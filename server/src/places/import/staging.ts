@@ -1,9 +1,10 @@
 import { sql, type SQLWrapper } from 'drizzle-orm';
 import type { Transaction } from '../../db/database';
 
-const ITEMS_IN_MEMORY = 50_000;
-const ITEMS_PER_ROW = 50;
-const ROWS_PER_FETCH = 1000;
+/** Sizes count the points that items hold. */
+const SIZE_IN_MEMORY = 10_000;
+const SIZE_PER_ROW = 200;
+const ROWS_PER_FETCH = 300;
 
 /** Sends the rows as one JSON value, which is many times quicker than a parameter for each field. */
 export async function insertMany(tx: Transaction, table: SQLWrapper, rows: object[]): Promise<void> {
@@ -16,16 +17,22 @@ export async function insertMany(tx: Transaction, table: SQLWrapper, rows: objec
 
 /** Groups more items than memory holds, by way of a temporary table that PostgreSQL sorts. */
 export class Staging<Item> {
-  readonly #waiting = new Map<string, Item[]>();
-  #waitingItems = 0;
+  readonly #openRows = new Map<string, { items: Item[]; size: number }>();
+  #waiting: { key: string; turn: number; items: Item[] }[] = [];
+  #waitingSize = 0;
   #rows = 0;
 
   private constructor(
     private readonly tx: Transaction,
     private readonly table: SQLWrapper,
+    private readonly sizeOf: (item: Item) => number,
   ) {}
 
-  static async create<Item>(tx: Transaction, name: string): Promise<Staging<Item>> {
+  static async create<Item>(
+    tx: Transaction,
+    name: string,
+    sizeOf: (item: Item) => number,
+  ): Promise<Staging<Item>> {
     const table = sql.identifier(name);
     await tx.execute(
       sql`create temporary table ${table} (key text collate "C", turn integer, items json) on commit drop`,
@@ -34,18 +41,22 @@ export class Staging<Item> {
     await tx.execute(
       sql`alter table ${table} alter items set storage external, set (toast_tuple_target = 8160)`,
     );
-    return new Staging(tx, table);
+    return new Staging(tx, table, sizeOf);
   }
 
   add(key: string, item: Item): void {
-    const others = this.#waiting.get(key);
-    if (others) others.push(item);
-    else this.#waiting.set(key, [item]);
-    this.#waitingItems++;
+    let row = this.#openRows.get(key);
+    if (!row || row.size >= SIZE_PER_ROW) {
+      this.#openRows.set(key, (row = { items: [], size: 0 }));
+      this.#waiting.push({ key, turn: this.#rows++, items: row.items });
+    }
+    row.items.push(item);
+    row.size += this.sizeOf(item);
+    this.#waitingSize += this.sizeOf(item);
   }
 
   async flushIfFull(): Promise<void> {
-    if (this.#waitingItems >= ITEMS_IN_MEMORY) await this.#flush();
+    if (this.#waitingSize >= SIZE_IN_MEMORY) await this.#flush();
   }
 
   /** Some whole groups at a time, each in the order of adding, with the share of the work that is then done. */
@@ -76,14 +87,9 @@ export class Staging<Item> {
   }
 
   async #flush(): Promise<void> {
-    const rows = [];
-    for (const [key, items] of this.#waiting) {
-      for (let from = 0; from < items.length; from += ITEMS_PER_ROW) {
-        rows.push({ key, turn: this.#rows++, items: items.slice(from, from + ITEMS_PER_ROW) });
-      }
-    }
-    this.#waiting.clear();
-    this.#waitingItems = 0;
-    await insertMany(this.tx, this.table, rows);
+    await insertMany(this.tx, this.table, this.#waiting);
+    this.#openRows.clear();
+    this.#waiting = [];
+    this.#waitingSize = 0;
   }
 }

@@ -41,7 +41,7 @@ function* byCell(points: Position[]): Generator<[number, Position[]]> {
 
 /** Gathers an import's walkable ways, then merges them into the tiles that are there. */
 export async function streetWriter(tx: Transaction) {
-  const staging = await Staging.create<Way>(tx, 'staged_ways');
+  const staging = await Staging.create<Way>(tx, 'staged_ways', ({ points }) => points.length);
   return {
     async add(ways: Way[]): Promise<void> {
       for (const way of ways) {

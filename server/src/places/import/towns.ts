@@ -13,7 +13,8 @@ export class Towns {
     if (!town) return;
     const cell = BLOCKS.cellAt(lat, lon);
     const vote = this.#byCell.get(cell);
-    if (!vote?.lead) this.#byCell.set(cell, { town, lead: 1 });
+    // A copy, or the name would keep alive the whole piece of the file that it was cut from.
+    if (!vote?.lead) this.#byCell.set(cell, { town: structuredClone(town), lead: 1 });
     else vote.lead += vote.town === town ? 1 : -1;
   }
 
