@@ -14,7 +14,7 @@ interface SearchOptions {
 interface StationMatch<S> {
   station: S;
   /** 0 if it fits as typed, 1 with a slip in a whole word, 2 with a slip in a word that is cut short as well. */
- doubt: number;
+  doubt: number;
 }
 
 interface Name<S> {
@@ -112,7 +112,10 @@ export function stationMatcher<S extends Searchable>(stations: readonly S[]) {
         if (unknown.some((other) => other !== word) || /^\d+$/.test(word)) return;
         const mayBeCutShort = nothingYet && word.length > SHORTEST_CORRECTED;
         for (const correction of index.words.filter(oneSlipFrom(word, mayBeCutShort))) {
-          gather([...typed.slice(0, at), correction, ...typed.slice(at + 1)], correction.length > word.length + 1 ? 2 : 1);
+          gather(
+            [...typed.slice(0, at), correction, ...typed.slice(at + 1)],
+            correction.length > word.length + 1 ? 2 : 1,
+          );
         }
       });
     }

@@ -46,8 +46,8 @@ export async function createServer(services: Services): Promise<Server> {
     metrics: new Registry(),
   };
   const providerLock = new ProviderLock(context);
-  const walking = createWalking(context);
   const places = placesFeature(context);
+  const walking = createWalking(places.imported);
   const features: Feature[] = [
     providerLock,
     timetableFeed(context, providerLock),

@@ -1,3 +1,4 @@
+import { ImportedData } from '@perron/server/places/imported-data';
 import { createWalking } from '@perron/server/walking/walking';
 import { expect, test } from 'vitest';
 import { serverForTest } from '../../testing/server-for-test';
@@ -13,6 +14,6 @@ test('a sample address is found once, however often it is seeded, and streets le
 
   const { places } = (await api.get('/v1/places?q=kerkstraat 12 utrecht')).body;
   expect(places.map(({ label }) => label)).toEqual(['Kerkstraat 12, Utrecht']);
-  const [walk] = await createWalking(context).from(places[0], [sampleStation('UT')], {});
+  const [walk] = await createWalking(new ImportedData(context)).from(places[0], [sampleStation('UT')], {});
   expect(walk.trace().streets[0]).toBe('Kerkstraat');
 });

@@ -119,7 +119,9 @@ describe('the order', () => {
   test('a forgiven slip comes last, and is marked', () => {
     const match = stationMatcher([station('Halle', { dailyDepartures: 900 }), station('Halen')]);
     expect(match('hale').map(({ station, doubt }) => [station.name, doubt])).toEqual([
-      ['Halen', 0], ['Halle', 1]]);
-expect(stationMatcher(STATIONS)('guilem')).toMatchObject([{ doubt: 2 }]);
+      ['Halen', 0],
+      ['Halle', 1],
+    ]);
+    expect(stationMatcher(STATIONS)('guilem')).toMatchObject([{ doubt: 2 }]);
   });
 });

@@ -8,6 +8,8 @@ import { mayHoldSlip } from './words';
 
 const MOST_WORDS_CORRECTED = 3;
 
+const startOf = (word: string) => word.slice(0, KEY_LENGTH);
+
 /** Unicode keeps each alphabet within one block of 128. */
 function alphabetOf(word: string): string[] {
   const first = word.charCodeAt(0) & ~127;
@@ -23,27 +25,28 @@ function guesses(word: string): string[] {
       [at, at + 1].map((resume) => word.slice(0, at) + letter + word.slice(resume)),
     ),
   );
-  return [
-    ...new Set([...edits.flat(), ...withNeighboursSwapped(word)].map((guess) => guess.slice(0, KEY_LENGTH))),
-  ];
+  return [...new Set([...edits.flat(), ...withNeighboursSwapped(word)].map(startOf))];
 }
 
 async function knownAmong(db: Database, starts: string[]): Promise<Set<string>> {
   const keys = WORD_FIELDS.flatMap((field) => starts.map((start) => field + start));
+  // As a subquery, the keys are not weighed one by one by the planner.
   const rows = await db
     .select()
     .from(placeWords)
-    .where(sql`${placeWords.key} = any(${sql.param(keys)})`);
+    .where(sql`${placeWords.key} = any((select ${sql.param(keys)}::text[])::text[])`);
   return new Set(rows.map(({ key }) => key.slice(1)));
 }
 
-/** Corrects the words that no place has. If each is known, any of them may be the wrong one. */
-export async function findCorrections(db: Database, typed: string[]): Promise<Corrections> {
+/** The typed words that no place has. */
+export async function unknownWords(db: Database, typed: string[]): Promise<string[]> {
   const words = typed.filter(mayHoldSlip);
-  const keyOf = (word: string) => word.slice(0, KEY_LENGTH);
-  const spelledRight = await knownAmong(db, words.map(keyOf));
-  const unknown = words.filter((word) => !spelledRight.has(keyOf(word)));
-  const suspects = (unknown.length > 0 ? unknown : words).slice(0, MOST_WORDS_CORRECTED);
+  const known = await knownAmong(db, words.map(startOf));
+  return words.filter((word) => !known.has(startOf(word)));
+}
+
+export async function findCorrections(db: Database, typed: string[]): Promise<Corrections> {
+  const suspects = typed.filter(mayHoldSlip).slice(0, MOST_WORDS_CORRECTED);
   const guessed = suspects.map(guesses);
   const known = await knownAmong(db, guessed.flat());
   return new Map(

@@ -15,6 +15,7 @@ import { findPlaces } from './lookup';
 import { placeAt } from './reverse';
 
 interface PlacesFeature extends Feature {
+  imported: ImportedData;
   /** One for each source of the imported places, so none means no addresses. Answers from memory. */
   credits: () => Credit[];
 }
@@ -56,7 +57,10 @@ export function placesFeature(context: Context): PlacesFeature {
           place: { ...stationPlace(station), label: nameFor(request, station) },
           doubt,
         })),
-        ...(matches ?? []).map(({ place, exact, doubt }) => ({ place, doubt: exact ? 0 : doubt === 0 ? 1 : 2 })),
+        ...(matches ?? []).map(({ place, exact, doubt }) => ({
+          place,
+          doubt: exact ? 0 : doubt === 0 ? 1 : 2,
+        })),
       ];
       response.vary('Accept-Language');
       return { places: ranked.sort((a, b) => a.doubt - b.doubt).map(({ place }) => place) };
@@ -83,6 +87,7 @@ export function placesFeature(context: Context): PlacesFeature {
 
   return {
     endpoints: [search, reverse],
+    imported,
     credits: () => imported.credits,
     async start() {
       await imported.check();

@@ -14,7 +14,7 @@ export class ImportedData {
   revision = '';
   #reachable = true;
 
-  constructor(private readonly context: Pick<Context, 'db' | 'log' | 'schedule'>) {
+  constructor(private readonly context: Context) {
     context.schedule.every(CHECK_SECONDS, 'imported places', () => this.check());
   }
 

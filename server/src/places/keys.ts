@@ -62,8 +62,10 @@ export function placeKeys({ name, town, doors, lat, lon }: PlaceRow): string {
   return [...keys].join(' ');
 }
 
-const any = (queries: string[]) => `(${[...new Set(queries)].join('|')})`;
-const all = (queries: string[]) => queries.join('&');
+/** Conditions that must all hold. Each is a tsquery, and asks for any one of some keys. */
+export type Query = string[];
+
+const any = (keys: string[]) => [...new Set(keys)].join('|');
 
 /** Ever wider surroundings. The last, null, is everywhere. */
 export const surroundings = (centre?: Point) => [
@@ -95,7 +97,7 @@ export type Corrections = ReadonlyMap<string, string[]>;
  * Queries for the places that have all these words. They are asked apart, lest every street of Berlin crowd
  * out the Bergstraße when "ber" is typed, or every Rue Paul Something the Rue Paul.
  */
-export function wordQueries(words: string[], corrections?: Corrections): string[] {
+export function wordQueries(words: string[], corrections?: Corrections): Query[] {
   const joinedFrom = (at: number) =>
     words[at]?.length < KEY_LENGTH && words[at + 1] ? [runTogether(words.slice(at, at + 2))] : [];
   const keysIn = (fields: string[]) =>
@@ -111,14 +113,14 @@ export function wordQueries(words: string[], corrections?: Corrections): string[
         .flat()
         .filter((key) => key.startsWith(field)),
     );
-  const anywhere = all(keysIn(WORD_FIELDS).map(any));
+  const anywhere = keysIn(WORD_FIELDS).map(any);
   return [
-    all(keysIn([NAME]).map(any)),
-    all([anywhere, wholeNameQuery(words)]),
-    ...(words.length > 1 ? [all([anywhere, someIn(NAME), someIn(TOWN)])] : []),
+    keysIn([NAME]).map(any),
+    [wholeNameQuery(words), ...anywhere],
+    ...(words.length > 1 ? [[someIn(TOWN), someIn(NAME), ...anywhere]] : []),
   ];
 }
 
 /** Queries for the places whose whole name is among these words, along with one of their numbers or their town. */
-export const nameQueries = (words: string[]) =>
-  words.map((word) => all([wholeNameQuery(words), (hasDigit(word) ? DOOR : TOWN) + cut(word, KEY_LENGTH)]));
+export const nameQueries = (words: string[]): Query[] =>
+  words.map((word) => [wholeNameQuery(words), (hasDigit(word) ? DOOR : TOWN) + cut(word, KEY_LENGTH)]);

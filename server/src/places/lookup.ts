@@ -3,13 +3,13 @@ import type { Place } from '@perron/domain/place';
 import type { Database } from '../db/database';
 import { findCandidates } from './candidates';
 import { findCorrections } from './corrections';
-import { nameQueries, wordQueries, type Corrections } from './keys';
+import { nameQueries, wordQueries, type Corrections, type Query } from './keys';
 import { placeMatcher, type Match } from './match';
 import type { PlaceRow } from './tables';
 import { hasDigit, houseNumberReadings, mayHoldSlip, typedWords, withoutNumbers } from './words';
 
 const MOST_PLACES = 8;
-const MOST_READINGS_ASKED = 3;
+const MOST_READINGS_ASKED = 4;
 /** Beside the address that was typed, its neighbours are worth showing, but not other postcodes or spellings. */
 const MOST_EXTRA_DOUBT = 4;
 
@@ -45,35 +45,40 @@ function best(found: Ranked[]): Match[] {
   return shown;
 }
 
+/** For an address whose number or postcode the data lacks. */
+function withFewerNumbers(words: string[]): string[][] {
+  const readings = houseNumberReadings(words);
+  const withoutOne = readings.length > MOST_READINGS_ASKED ? [] : readings.map(({ rest }) => rest);
+  return [...withoutOne, withoutNumbers(words)].filter(({ length }) => length > 0 && length < words.length);
+}
+
 /** The addresses and named places that were meant, best first. It asks for less only while it finds too little. */
 export async function findPlaces(db: Database, text: string, where: Whereabouts): Promise<Match[]> {
   const words = typedWords(text);
   if (words.length === 0) return [];
   const hasNumbers = words.some(hasDigit);
-  const withFewerNumbers = hasNumbers
-    ? [
-        ...houseNumberReadings(words)
-          .slice(0, MOST_READINGS_ASKED)
-          .map(({ rest }) => rest),
-        withoutNumbers(words),
-      ].filter((rest) => rest.length > 0)
-    : [];
   const found: Ranked[] = [];
 
-  async function ask(queries: string[], matcher = placeMatcher(words)) {
+  async function ask(queries: Query[], matcher = placeMatcher(words)) {
     for (const row of await findCandidates(db, queries, where.near ?? where.hub, hasNumbers)) {
       found.push(...matcher(row).map((match) => ({ ...match, score: score(match, row, where) })));
     }
   }
 
-  async function askWords(corrections?: Corrections) {
-    await ask(wordQueries(words, corrections));
-    if (found.every(({ doubt }) => doubt > 0))
-      await ask(withFewerNumbers.flatMap((rest) => wordQueries(rest, corrections)));
+  async function askAgainIfInDoubt(corrections?: Corrections) {
+    if (found.some(({ doubt }) => doubt === 0)) return;
+    await ask(withFewerNumbers(words).flatMap((rest) => wordQueries(rest, corrections)));
   }
 
-  await askWords();
-  if (found.length === 0 && words.some(mayHoldSlip)) await askWords(await findCorrections(db, words));
+  await ask(wordQueries(words));
+  const unknown = found.length === 0 ? await unknownWords(db, words) : [];
+  if (unknown.length === 0) await askAgainIfInDoubt();
+  if (found.length === 0 && words.some(mayHoldSlip)) {
+    // If every word is known, any of them may be the wrong one.
+    const corrections = await findCorrections(db, unknown.length > 0 ? unknown : words);
+    await ask(wordQueries(words, corrections));
+    await askAgainIfInDoubt(corrections);
+  }
   // A pasted address may name a district, a country or a floor that the data does not know.
   if (found.length === 0 && hasNumbers) await ask(nameQueries(words), placeMatcher(words, true));
   return best(found);

@@ -12,6 +12,10 @@ import {
 import type { Door } from './door';
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
+const bytewiseText = customType<{ data: string }>({ dataType: () => 'text collate "C"' });
+
+/** The indexes have the names that PostgreSQL gives them in a copy of the table, which each import swaps in. */
+export const KEYS_INDEX = 'places_keys_idx';
 
 /**
  * A street of one town with all its doors, or one named place. With a row for each street, and not for each
@@ -34,12 +38,12 @@ export const places = pgTable(
     keys: tsvector().notNull(),
     doors: json().$type<Door[]>().notNull(),
   },
-  (table) => [index().on(table.family), index().using('gin', table.keys)],
+  (table) => [index('places_family_idx').on(table.family), index(KEYS_INDEX).using('gin', table.keys)],
 );
 export type PlaceRow = Omit<typeof places.$inferSelect, 'id' | 'family' | 'keys'>;
 
 /** Every key of a name or a town, for telling which corrections of a typing slip lead anywhere. */
-export const placeWords = pgTable('place_words', { key: text().primaryKey() });
+export const placeWords = pgTable('place_words', { key: bytewiseText().primaryKey() });
 
 export const placeCredits = pgTable('place_credits', {
   name: text().primaryKey(),

@@ -1,9 +1,8 @@
 import { distanceM, type Point } from '@perron/domain/geo';
 import type { Walk } from '@perron/domain/journey';
 import { LIMITS } from '@perron/domain/limits';
-import type { Context } from '../feature';
 import { BLOCKS } from '../places/grid';
-import { ImportedData } from '../places/imported-data';
+import type { ImportedData } from '../places/imported-data';
 import { SNAP_REACH_M } from './snap';
 import { StreetMap } from './street-map';
 import { TileStore } from './tile-store';
@@ -29,8 +28,8 @@ function cellsBetween(origin: Point, targets: Point[]): number[] {
   );
 }
 
-export function createWalking(context: Pick<Context, 'db' | 'log' | 'schedule'>): Walking {
-  const store = new TileStore(new ImportedData(context));
+export function createWalking(imported: ImportedData): Walking {
+  const store = new TileStore(imported);
   return {
     async from(origin, targets, { stepFree = false }) {
       const tiles = await store.load(cellsBetween(origin, targets));

@@ -8,6 +8,7 @@ import { Logger, runTaskList } from 'graphile-worker';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { openPool } from '../../db/database';
 import { createLog } from '../../log';
+import { ImportedData } from '../../places/imported-data';
 import { createWalking } from '../../walking/walking';
 import { createChecker } from '../checker';
 import { addJob } from '../job-queue';
@@ -15,7 +16,7 @@ import { pushRecords, waitingPushes } from '../tables';
 import { lines, QUICK, watcher } from './lines';
 
 const NO_ROUNDS = { DELAY_CHECK_SECONDS: '2000000' };
-const runRound = ({ context }) => createChecker(context, createWalking(context))();
+const runRound = ({ context }) => createChecker(context, createWalking(new ImportedData(context)))();
 
 test('a restart repeats nothing', async () => {
   const server = await serverForTest({ timetable: lines(), settings: QUICK });

@@ -29,11 +29,12 @@ const ROW = '8.632,49.873,21,Poststraße,Darmstadt,64293';
 const CLEAN = `${HEADER}\n${ROW}\n`;
 const ADDRESS_TAGS = { 'addr:street': 'Poststraße', 'addr:housenumber': '21' };
 
-let database, db;
+let database, db, migratedLayout;
 beforeAll(async () => {
   database = await scratchDatabase();
   db = openDatabase(database.url);
   await migrateDatabase(db);
+  migratedLayout = await layout();
 });
 afterAll(async () => {
   await db.$client.end();
@@ -44,10 +45,32 @@ const startWith = (file) => importFiles(db, { file }, { replace: true });
 const find = async (typed) => (await findPlaces(db, typed, { near: HERE })).map(({ place }) => place);
 const labels = async (typed) => (await find(typed)).map(({ label }) => label);
 const credits = async () => (await db.select().from(placeCredits)).map(({ name }) => name).sort();
-const ring = (centre) => [[-9, -9], [9, -9], [9, 9], [-9, 9], [-9, -9]].map((corner) => offset(centre, ...corner));
+const ring = (centre) =>
+  [
+    [-9, -9],
+    [9, -9],
+    [9, 9],
+    [-9, 9],
+    [-9, -9],
+  ].map((corner) => offset(centre, ...corner));
+
+const isWaiting = async () =>
+  (
+    await db.execute(
+      sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+    )
+  ).rowCount;
+const layout = async () =>
+  (
+    await db.execute(
+      sql`select indexdef, pg_get_serial_sequence('places', 'id') from pg_indexes where tablename = 'places' order by 1`,
+    )
+  ).rows;
 
 async function everything() {
-  const doors = (await db.select().from(places)).flatMap(({ name, town, doors }) => doors.map((door) => [name, town, ...door].join()));
+  const doors = (await db.select().from(places)).flatMap(({ name, town, doors }) =>
+    doors.map((door) => [name, town, ...door].join()),
+  );
   const tiles = await db.select().from(streetTiles).orderBy(streetTiles.cell);
   return { doors: doors.sort(), tiles, credits: await credits() };
 }
@@ -62,7 +85,11 @@ function smallMap() {
   map.node(offset(HERE, 400, 300), { name: 'Café Gleis', amenity: 'cafe' });
   map.node(offset(HERE, 0, 200), { name: 'Gleisblick', amenity: 'bench' });
   map.node(offset(HERE, 0, 210), { name: 'Gleisdreieck', railway: 'station', building: 'yes' });
-  map.relation([map.way(ring(offset(HERE, -500, 0)))], { type: 'multipolygon', name: 'Herrngarten', leisure: 'park' });
+  map.relation([map.way(ring(offset(HERE, -500, 0)))], {
+    type: 'multipolygon',
+    name: 'Herrngarten',
+    leisure: 'park',
+  });
   map.way([offset(HERE, -900, -10), offset(HERE, 900, -10)], { highway: 'residential', name: 'Poststraße' });
   map.node(offset(HERE, 20_000, 0), { name: 'Dieburg', place: 'town' });
   map.way([offset(HERE, 21_000, 0), offset(HERE, 21_000, 300)], { highway: 'track', name: 'Feldweg' });
@@ -81,13 +108,16 @@ describe('a CSV as people save it', () => {
       'with every value quoted': CLEAN.replace(/[^,\n]+/g, '"$&"'),
       padded: CLEAN.replaceAll(',', ' ,\u00a0'),
       'under a title, with empty rows': `sep=,\nAddresses,,\n\n${HEADER},,\n,,,,,\n${ROW},,\n\n`,
-      'with its own column names': 'Street name,House Number,Town,ZIP,Latitude,Longitude\nPoststraße,21.0,Darmstadt,64293,49.873,8.632',
+      'with its own column names':
+        'Street name,House Number,Town,ZIP,Latitude,Longitude\nPoststraße,21.0,Darmstadt,64293,49.873,8.632',
       'after a row with a stray quote': `${HEADER}\n8.7,49.9,1,"Alte Gasse,Darmstadt,64293\n${ROW}\n`,
       'with control characters': CLEAN.replace('Darmstadt', '"Darmstadt\0\n"'),
     }),
   )('%s', async (_, file) => {
     await startWith(file);
-    expect(await find('poststr 21')).toEqual([{ type: 'address', label: 'Poststraße 21, Darmstadt', detail: '64293 Darmstadt', ...HERE }]);
+    expect(await find('poststr 21')).toEqual([
+      { type: 'address', label: 'Poststraße 21, Darmstadt', detail: '64293 Darmstadt', ...HERE },
+    ]);
   });
 
   test('from the French register', async () => {
@@ -96,13 +126,20 @@ describe('a CSV as people save it', () => {
         'a;12;bis;Rue Haute;29200;Brest;146632.1;6836262.3;-4.486;48.39\n' +
         'b;99999;;Kerango;29200;Brest;146632.1;6836262.3;-4.5;48.4\n',
     );
-    expect(await find('12 bis rue haute')).toMatchObject([{ label: '12 bis Rue Haute, Brest', lat: 48.39, lon: -4.486 }]);
+    expect(await find('12 bis rue haute')).toMatchObject([
+      { label: '12 bis Rue Haute, Brest', lat: 48.39, lon: -4.486 },
+    ]);
     expect(await labels('kerango 99999')).toEqual(['Kerango, Brest']);
     expect(await credits()).toEqual(['Base Adresse Nationale']);
   });
 
   test('bad rows are counted, and the first of each kind is named', async () => {
-    const bad = ['8.6,49.8,1,,Darmstadt,', ',,1,Ring,,', '0,0,1,Ring,,', '8.6,49.8,1,Ring, Oberer,Darmstadt,64293'];
+    const bad = [
+      '8.6,49.8,1,,Darmstadt,',
+      ',,1,Ring,,',
+      '0,0,1,Ring,,',
+      '8.6,49.8,1,Ring, Oberer,Darmstadt,64293',
+    ];
     const [report] = await startWith([HEADER, ROW, ...bad].join('\n'));
     expect(report.addresses).toBe(1);
     expect(Object.fromEntries(report.skipped)).toEqual({
@@ -147,7 +184,8 @@ describe('an OpenStreetMap extract', () => {
   test.each(['rising', 'falling'])('places buildings among thousands of nodes with %s ids', async (order) => {
     const map = new OsmMap();
     const centre = (number) => offset(HERE, number * 20, 0);
-    for (let number = 1; number <= 600; number++) map.way(ring(centre(number)), { ...ADDRESS_TAGS, 'addr:housenumber': String(number) });
+    for (let number = 1; number <= 600; number++)
+      map.way(ring(centre(number)), { ...ADDRESS_TAGS, 'addr:housenumber': String(number) });
     if (order === 'falling') map.nodes.reverse();
     await startWith(map.pbf());
     for (const number of [1, 64, 65, 333, 600]) {
@@ -160,7 +198,10 @@ describe('importing again', () => {
   test('doubles nothing, whatever the files are called', async () => {
     await importFiles(db, { 'a.pbf': smallMap().pbf(), 'a.csv': CLEAN }, { replace: true });
     const before = await everything();
-    await Promise.all([importFiles(db, { 'b.pbf': smallMap().pbf(), 'b.csv': CLEAN }), importFiles(db, { 'c.csv': CLEAN, 'd.gz': gzipSync(CLEAN) })]);
+    await Promise.all([
+      importFiles(db, { 'b.pbf': smallMap().pbf(), 'b.csv': CLEAN }),
+      importFiles(db, { 'c.csv': CLEAN, 'd.gz': gzipSync(CLEAN) }),
+    ]);
     expect(await everything()).toEqual(before);
   });
 
@@ -184,10 +225,32 @@ describe('importing again', () => {
     expect(await labels('poststr 21')).toEqual(['Poststraße 21, Darmstadt', 'Poststraße 21, Griesheim']);
   });
 
+  test('leaves the table as the migrations made it', async () => {
+    await startWith(CLEAN);
+    expect(await layout()).toEqual(migratedLayout);
+  });
+
+  test('waits for a backup to end, and lets lookups through meanwhile', async () => {
+    await startWith(CLEAN);
+    const backup = await db.$client.connect();
+    await backup.query('begin; select from places');
+    const importing = startWith(CLEAN.replace('Poststraße', 'Zeil'));
+    await until('the import to be held up', isWaiting);
+    expect(await labels('poststr 21').finally(() => backup.release(true))).toEqual([
+      'Poststraße 21, Darmstadt',
+    ]);
+    await importing;
+    expect(await labels('zeil')).toEqual(['Zeil, Darmstadt']);
+  });
+
   test('with `replace` keeps only the new files', async () => {
     await startWith(smallMap().pbf());
     await startWith(CLEAN);
-    expect(await everything()).toEqual({ doors: ['Poststraße,Darmstadt,21,64293,49873000,8632000'], tiles: [], credits: ['OpenAddresses'] });
+    expect(await everything()).toEqual({
+      doors: ['Poststraße,Darmstadt,21,64293,49873000,8632000'],
+      tiles: [],
+      credits: ['OpenAddresses'],
+    });
   });
 });
 
@@ -195,34 +258,43 @@ describe('a file that cannot be read', () => {
   const { nodes, ways } = smallMap();
   const pbf = smallMap().pbf();
 
-  test.each([
-    ['', /is empty/],
-    [HEADER, /holds no addresses/],
-    [CLEAN.replace('LAT', 'Y'), /no column lat/],
-    [CLEAN.replace('8.632,49.873', '650852.9,6862571.2'), /line 2 has no latitude and longitude in degrees/],
-    [Buffer.from(CLEAN, 'latin1'), /UTF-8/],
-    [Buffer.from(`\ufeff${CLEAN}`, 'utf16le'), /UTF-8/],
-    [`${CLEAN}${'x'.repeat(2_000_000)}`, /line 3 is over/],
-    [gzipSync(CLEAN).subarray(0, 40), /cut short/],
-    [zipFiles({ 'a.csv': CLEAN }), /zip archive/],
-    ['<!DOCTYPE html><p>Sign in', /web page/],
-    ['<?xml version="1.0"?><osm/>', /osmium cat/],
-    ['{"type":"Feature"}', /JSON/],
-    [pbf.subarray(0, -20), /cut short/],
-    [Buffer.from(pbf).fill(7, pbf.length - 60, pbf.length - 40), /damaged/],
-    [Buffer.concat([headerBlock(), ...wayBlocks(ways), ...nodeBlocks(nodes)]), /osmium sort/],
-    [headerBlock(['HistoricalInformation']), /HistoricalInformation/],
-  ].map(([file, cause]) => [cause, file]))('is refused with %s, and nothing changes', async (cause, file) => {
+  test.each(
+    [
+      ['', /is empty/],
+      [HEADER, /holds no addresses/],
+      [CLEAN.replace('LAT', 'Y'), /no column lat/],
+      [
+        CLEAN.replace('8.632,49.873', '650852.9,6862571.2'),
+        /line 2 has no latitude and longitude in degrees/,
+      ],
+      [Buffer.from(CLEAN, 'latin1'), /UTF-8/],
+      [Buffer.from(`\ufeff${CLEAN}`, 'utf16le'), /UTF-8/],
+      [`${CLEAN}${'x'.repeat(2_000_000)}`, /line 3 is over/],
+      [gzipSync(CLEAN).subarray(0, 40), /cut short/],
+      [zipFiles({ 'a.csv': CLEAN }), /zip archive/],
+      ['<!DOCTYPE html><p>Sign in', /web page/],
+      ['<?xml version="1.0"?><osm/>', /osmium cat/],
+      ['{"type":"Feature"}', /JSON/],
+      [pbf.subarray(0, -20), /cut short/],
+      [Buffer.from(pbf).fill(7, pbf.length - 60, pbf.length - 40), /damaged/],
+      [Buffer.concat([headerBlock(), ...wayBlocks(ways), ...nodeBlocks(nodes)]), /osmium sort/],
+      [headerBlock(['HistoricalInformation']), /HistoricalInformation/],
+    ].map(([file, cause]) => [cause, file]),
+  )('is refused with %s, and nothing changes', async (cause, file) => {
     await startWith(CLEAN);
     const before = await everything();
-    const error = await importFiles(db, { good: pbf, 'bad-file': file }, { replace: true }).catch((error) => error);
+    const error = await importFiles(db, { good: pbf, 'bad-file': file }, { replace: true }).catch(
+      (error) => error,
+    );
     expect(error.message).toMatch(cause);
     expect(error.message).toContain('bad-file');
     expect(await everything()).toEqual(before);
   });
 
   test('a missing file and a folder are named as such', async () => {
-    await expect(importPlaces(db, ['no-such.csv'])).rejects.toThrow('Cannot read no-such.csv. There is no such file.');
+    await expect(importPlaces(db, ['no-such.csv'])).rejects.toThrow(
+      'Cannot read no-such.csv. There is no such file.',
+    );
     await expect(importPlaces(db, [tmpdir()])).rejects.toThrow('It is a folder');
   });
 
@@ -232,22 +304,39 @@ describe('a file that cannot be read', () => {
         for (const { lat, lon } of batch.spots) expect(lat + lon).not.toBeNaN();
       }
     }
-    const damage = fc.asyncProperty(fc.constantFrom(pbf, Buffer.from(CLEAN), gzipSync(CLEAN)), fc.nat(), fc.nat(255), async (sound, at, byte) => {
-      const file = Uint8Array.from(sound).with(at % sound.length, byte);
-      await withFiles({ file }, readAll).catch((error) => expect(error).toBeInstanceOf(UnreadableFile));
-    });
+    const damage = fc.asyncProperty(
+      fc.constantFrom(pbf, Buffer.from(CLEAN), gzipSync(CLEAN)),
+      fc.nat(),
+      fc.nat(255),
+      async (sound, at, byte) => {
+        const file = Uint8Array.from(sound).with(at % sound.length, byte);
+        await withFiles({ file }, readAll).catch((error) => expect(error).toBeInstanceOf(UnreadableFile));
+      },
+    );
     await fc.assert(damage, { seed: 9, numRuns: 200 });
   });
 });
 
 describe('the command', () => {
   const start = (...words) =>
-    spawn(process.execPath, ['--import', 'tsx', fileURLToPath(new URL('../../ops/main.ts', import.meta.url)), 'import-places', ...words], {
-      env: { ...process.env, DATABASE_URL: database.url },
-    });
+    spawn(
+      process.execPath,
+      [
+        '--import',
+        'tsx',
+        fileURLToPath(new URL('../../ops/main.ts', import.meta.url)),
+        'import-places',
+        ...words,
+      ],
+      {
+        env: { ...process.env, DATABASE_URL: database.url },
+      },
+    );
 
   test('reports what it read, and records the credit that it is given', async () => {
-    const output = await withFiles({ file: CLEAN }, ([path]) => text(start(path, '--replace', '--credit', 'Land Hessen', '--licence', 'DL-DE').stdout));
+    const output = await withFiles({ file: CLEAN }, ([path]) =>
+      text(start(path, '--replace', '--credit', 'Land Hessen', '--licence', 'DL-DE').stdout),
+    );
     expect(output).toContain('Addresses: 1,');
     expect(await db.select().from(placeCredits)).toMatchObject([{ name: 'Land Hessen', licence: 'DL-DE' }]);
   });
@@ -255,15 +344,13 @@ describe('the command', () => {
   test('leaves the old data searchable while it works, and whole when it is killed', async () => {
     await startWith(smallMap().pbf());
     const before = await everything();
-    const isWaiting = async () =>
-      (await db.execute(sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`)).rowCount;
 
-    // An uncommitted word that the import needs as well holds it up at its very last step.
+    // An uncommitted word that the import needs as well holds it up just before the end.
     const blocker = await db.$client.connect();
     await blocker.query(`begin; insert into place_words values ('nzeil')`);
     await withFiles({ file: CLEAN.replace('Poststraße', 'Zeil') }, async ([path]) => {
       const command = start(path, '--replace');
-      await until('the last step of the import', isWaiting);
+      await until('the import to be held up', isWaiting);
       expect([await labels('poststr 21'), await labels('zeil')]).toEqual([['Poststraße 21, Darmstadt'], []]);
       command.kill('SIGKILL');
       await once(command, 'exit');
@@ -271,6 +358,9 @@ describe('the command', () => {
 
     expect(await everything()).toEqual(before);
     await importFiles(db, { file: CLEAN.replace('Poststraße', 'Zeil') });
-    expect([await labels('poststr 21'), await labels('zeil')]).toEqual([['Poststraße 21, Darmstadt'], ['Zeil, Darmstadt']]);
+    expect([await labels('poststr 21'), await labels('zeil')]).toEqual([
+      ['Poststraße 21, Darmstadt'],
+      ['Zeil, Darmstadt'],
+    ]);
   });
 });

@@ -7,6 +7,7 @@ import { startTestServer } from '@perron/dev/testing/test-server';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { openDatabase } from '../../db/database';
 import { createWalking } from '../../walking/walking';
+import { ImportedData } from '../imported-data';
 
 const DOOR = { lat: 51, lon: 5 };
 const CORNER = offset(DOOR, 100, 0);
@@ -21,10 +22,11 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-const labels = async () => (await server.api.get('/v1/places?q=alder').expect(200)).body.places.map(({ label }) => label);
+const labels = async () =>
+  (await server.api.get('/v1/places?q=alder').expect(200)).body.places.map(({ label }) => label);
 
 test('while the database is away, stations are found, points named and walks estimated', async () => {
-  const walking = createWalking(server.context);
+  const walking = createWalking(new ImportedData(server.context));
   const answers = async () => [
     await labels(),
     (await server.api.get('/v1/places/reverse').query(DOOR).expect(200)).body.place.label,
@@ -35,7 +37,9 @@ test('while the database is away, stations are found, points named and walks est
   onTestFinished(() => admin.end());
 
   await admin.query(`alter database ${name} allow_connections false`);
-  await admin.query('select pg_terminate_backend(pid, 10000) from pg_stat_activity where datname = $1', [name]);
+  await admin.query('select pg_terminate_backend(pid, 10000) from pg_stat_activity where datname = $1', [
+    name,
+  ]);
   const without = await answers().finally(() => admin.query(`alter database ${name} allow_connections true`));
 
   expect(without).toEqual([['Alder'], '51.00000, 5.00000', true]);

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/database';
 import { streetTiles } from '../../walking/tables';
-import { placeCredits, places, placeWords } from '../tables';
+import { placeCredits, placeWords } from '../tables';
 import { placeWriter } from './place-writer';
 import { openPlacesFile, type PlacesFile } from './read-file';
 import { UnreadableFile, type Batch, type SourceCredit } from './source';
@@ -24,8 +24,6 @@ export interface FileReport {
   /** By the reason. */
   skipped: Map<string, { count: number; first: string }>;
 }
-
-const TABLES = [places, placeWords, streetTiles, placeCredits];
 
 function count(report: FileReport, { credit, spots, ways, skipped }: Batch): void {
   report.credit = credit;
@@ -52,12 +50,16 @@ async function recordCredit(tx: Transaction, { name, url, licence }: SourceCredi
     .onConflictDoUpdate({ target: placeCredits.name, set });
 }
 
-async function write(tx: Transaction, files: PlacesFile[], { replace, credit, onProgress }: ImportOptions) {
+async function write(
+  tx: Transaction,
+  files: PlacesFile[],
+  { replace = false, credit, onProgress }: ImportOptions,
+) {
   await tx.execute(sql`select pg_advisory_xact_lock(hashtext('perron.import-places'))`);
   await tx.execute(sql`set local work_mem = '64MB'`);
   // Truncating would block lookups until the import ends.
-  if (replace) for (const table of TABLES) await tx.delete(table);
-  const spots = await placeWriter(tx);
+  if (replace) for (const table of [placeWords, streetTiles, placeCredits]) await tx.delete(table);
+  const spots = await placeWriter(tx, replace);
   const ways = await streetWriter(tx);
 
   const reports: FileReport[] = [];
@@ -87,8 +89,5 @@ export async function importPlaces(
 ): Promise<FileReport[]> {
   const files: PlacesFile[] = [];
   for (const path of paths) files.push(await openPlacesFile(path));
-  const reports = await db.transaction((tx) => write(tx, files, options));
-  // Until then the text index has a backlog that every lookup reads through, and the planner has no statistics.
-  await db.execute(sql`vacuum (analyze, truncate false) ${sql.join(TABLES, sql`, `)}`);
-  return reports;
+  return db.transaction((tx) => write(tx, files, options));
 }

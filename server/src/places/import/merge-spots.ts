@@ -106,6 +106,7 @@ export function mergeSpots(namesakes: Spot[], towns: Towns): PlaceRow[] {
     for (const spot of spots) spot.town ||= nearest(inTown, spot, SAME_TOWN_M)?.town ?? towns.at(spot);
     return [...groupBy(spots, ({ town }) => town).values()];
   });
-  const places = namesakes[0].type === 'poi' ? stretches.flat().map((spot) => [spot]) : joinStretches(stretches);
+  const places =
+    namesakes[0].type === 'poi' ? stretches.flat().map((spot) => [spot]) : joinStretches(stretches);
   return places.map(toRow);
 }

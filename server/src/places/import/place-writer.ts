@@ -7,6 +7,7 @@ import { placeKeys, WORD_FIELDS } from '../keys';
 import { places, placeWords, type PlaceRow } from '../tables';
 import { wholeName } from '../words';
 import { mergeSpots } from './merge-spots';
+import { carryOverOtherFamilies, createNextPlaces, NEXT_PLACES, swapInNextPlaces } from './next-places';
 import type { Spot } from './source';
 import { insertMany, Staging } from './staging';
 import { Towns } from './towns';
@@ -31,27 +32,25 @@ function spotsOf(runs: Run[]): Spot[] {
   return spots;
 }
 
-/** Gathers an import's spots, then merges them into the places that are there. */
-export async function placeWriter(tx: Transaction) {
+/** Gathers an import's spots, then merges them with one another and, unless it replaces them, with the places that are there. */
+export async function placeWriter(tx: Transaction, replace: boolean) {
   const staging = await Staging.create<Run>(tx, 'staged_spots', ({ doors }) => doors.length);
   const towns = new Towns();
 
-  /** Takes these families out of the table, and adds what they held to their runs, which end up newest first. */
-  async function reopen(families: Map<string, Run[]>) {
+  async function addFormerRuns(families: Map<string, Run[]>) {
     const { family, type, name, town, doors } = places;
     const rows = await tx
-      .delete(places)
-      .where(sql`${family} = any(${sql.param([...families.keys()])})`)
-      .returning({ family, type, name, town, doors });
-    for (const runs of families.values()) runs.reverse();
-    for (const row of rows) families.get(row.family)?.push(row);
+      .select({ family, type, name, town, doors })
+      .from(places)
+      .where(sql`${family} = any(${sql.param([...families.keys()])})`);
+    for (const row of rows) families.get(row.family)?.unshift(row);
   }
 
   /** It pauses now and then, so that the insert that runs beside it gets sent. */
   async function merge(families: Map<string, Run[]>) {
     const rows = [];
     for (const [family, runs] of families) {
-      for (const row of mergeSpots(spotsOf(runs), towns)) {
+      for (const row of mergeSpots(spotsOf(runs.reverse()), towns)) {
         if (rows.push({ ...row, family, keys: placeKeys(row) }) % ROWS_PER_TURN === 1) await nextTurn();
       }
     }
@@ -77,18 +76,21 @@ export async function placeWriter(tx: Transaction) {
     },
 
     async finish(onProgress: (share: number) => void): Promise<void> {
+      await createNextPlaces(tx);
       let merged: object[] = [];
       for await (const [families, share] of staging.groups()) {
-        await reopen(families);
-        [, merged] = await Promise.all([insertMany(tx, places, merged), merge(families)]);
+        if (!replace) await addFormerRuns(families);
+        [, merged] = await Promise.all([insertMany(tx, NEXT_PLACES, merged), merge(families)]);
         onProgress(share);
       }
-      await insertMany(tx, places, merged);
+      await insertMany(tx, NEXT_PLACES, merged);
       await tx.execute(sql`
         insert into ${placeWords}
-        select distinct key from ${places}, unnest(tsvector_to_array(keys)) key
+        select distinct key from ${NEXT_PLACES}, unnest(tsvector_to_array(keys)) key
         where left(key, 1) = any(${sql.param(WORD_FIELDS)})
         on conflict do nothing`);
+      if (!replace) await carryOverOtherFamilies(tx);
+      await swapInNextPlaces(tx);
     },
   };
 }

@@ -6,10 +6,13 @@ const SIZE_IN_MEMORY = 10_000;
 const SIZE_PER_ROW = 200;
 const ROWS_PER_FETCH = 300;
 
+/** For a row whose fields are named as its columns are. */
+export const columnList = (row: object) => sql.join(Object.keys(row).map(sql.identifier), sql`, `);
+
 /** Sends the rows as one JSON value, which is many times quicker than a parameter for each field. */
 export async function insertMany(tx: Transaction, table: SQLWrapper, rows: object[]): Promise<void> {
   if (rows.length === 0) return;
-  const columns = sql.join(Object.keys(rows[0]).map(sql.identifier), sql`, `);
+  const columns = columnList(rows[0]);
   await tx.execute(sql`
     insert into ${table} (${columns})
     select ${columns} from json_populate_recordset(null::${table}, ${JSON.stringify(rows)})`);

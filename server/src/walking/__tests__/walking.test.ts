@@ -5,12 +5,13 @@ import { startTestServer } from '@perron/dev/testing/test-server';
 import { distanceM } from '@perron/domain/geo';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { ImportedData } from '../../places/imported-data';
 import { createWalking } from '../walking';
 
 let server, walking;
 beforeAll(async () => {
   server = await startTestServer({ settings: { LOG_LEVEL: 'silent', GTFS_REFRESH_SECONDS: '600' } });
-  walking = createWalking(server.context);
+  walking = createWalking(new ImportedData(server.context));
 });
 afterAll(() => server.stop());
 
