@@ -203,7 +203,7 @@ CREATE TABLE "place_credits" (
 );
 --> statement-breakpoint
 CREATE TABLE "place_words" (
-	"key" text PRIMARY KEY NOT NULL
+	"key" text collate "C" PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "places" (
@@ -291,6 +291,6 @@ CREATE INDEX "feedback_category_created_at_id_index" ON "feedback" USING btree (
 CREATE INDEX "feedback_words_index" ON "feedback" USING gin ("words");--> statement-breakpoint
 CREATE INDEX "feedback_senders_user_id_index" ON "feedback_senders" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "feedback_senders_reply_to_index" ON "feedback_senders" USING btree ("reply_to");--> statement-breakpoint
-CREATE INDEX "places_family_index" ON "places" USING btree ("family");--> statement-breakpoint
-CREATE INDEX "places_keys_index" ON "places" USING gin ("keys");--> statement-breakpoint
+CREATE INDEX "places_family_idx" ON "places" USING btree ("family");--> statement-breakpoint
+CREATE INDEX "places_keys_idx" ON "places" USING gin ("keys");--> statement-breakpoint
 CREATE INDEX "saved_trips_due_at_ms_outline_key_ref_index" ON "saved_trips" USING btree ("due_at_ms","outline_key","ref") WHERE "saved_trips"."due_at_ms" is not null;
