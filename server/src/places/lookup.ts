@@ -2,7 +2,7 @@ import { distanceM, type Point } from '@perron/domain/geo';
 import type { Place } from '@perron/domain/place';
 import type { Database } from '../db/database';
 import { findCandidates } from './candidates';
-import { findCorrections } from './corrections';
+import { findCorrections, unknownWords } from './corrections';
 import { nameQueries, wordQueries, type Corrections, type Query } from './keys';
 import { placeMatcher, type Match } from './match';
 import type { PlaceRow } from './tables';
