@@ -2,6 +2,7 @@ import { ridesOf } from '@perron/domain/journey-state';
 import type { PlannedJourney } from '@perron/domain/planning';
 import { isRepeating } from '@perron/domain/repeats';
 import { useJourneyWords } from '../../lib/journey/journey-words';
+import type { DeviceTrip } from '../../lib/saved/device-trip';
 import { openSaved } from '../../lib/saved/links';
 import { useSavedAs } from '../../lib/saved/use-saved-trips';
 import { useTripActions } from '../../lib/saved/use-trip-actions';

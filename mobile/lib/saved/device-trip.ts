@@ -38,8 +38,7 @@ export type TripRow = z.infer<typeof TripRow>;
 export const isTrip = (row: TripRow): row is DeviceTrip => row.syncState !== 'pending_delete';
 
 /** The server has it as the phone does, so the server's word on it holds. */
-export const isSettled = (row: TripRow): row is DeviceTrip =>
-  row.syncState === 'synced' && row.queued === undefined;
+export const isSettled = (trip: DeviceTrip) => trip.syncState === 'synced' && trip.queued === undefined;
 
 export const isAnothers = (trip: DeviceTrip, userId: string | undefined) =>
   userId !== undefined && trip.userId !== undefined && trip.userId !== userId;

@@ -81,10 +81,7 @@ export async function replayQueue(round: Round, upToQueued = Infinity): Promise<
 }
 
 const settledTrips = ({ store, userId }: Round) =>
-  store
-    .rows()
-    .filter(isSettled)
-    .filter((trip) => trip.userId === userId);
+  store.snapshot().trips.filter((trip) => trip.userId === userId && isSettled(trip));
 
 async function takeList(round: Round) {
   const { api, store, token, userId } = round;
