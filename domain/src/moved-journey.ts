@@ -19,7 +19,7 @@ function msUntilSameTime(instant: string, days: number, timeZone: string): numbe
 }
 
 /** One day's retiming says nothing of the next. */
-const usualTimes = ({ timetableChange: change, plannedDep, plannedArr }: Ride) =>
+export const usualTimes = ({ timetableChange: change, plannedDep, plannedArr }: Ride) =>
   change?.kind === 'retimed'
     ? { plannedDep: change.formerDep, plannedArr: change.formerArr }
     : { plannedDep, plannedArr };
