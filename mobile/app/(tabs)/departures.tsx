@@ -1,5 +1,30 @@
-import { Screen } from '../../components/ui';
+import { useState } from 'react';
+import { BoardScreen } from '../../components/departures/BoardScreen';
+import { NoStationScreen } from '../../components/departures/NoStationScreen';
+import { StationSearchSheet } from '../../components/ui';
+import { chooseStation, useBoardChoice } from '../../lib/departures/use-board-choice';
+import { usePosition } from '../../lib/location/use-position';
 
 export default function DeparturesScreen() {
-  return <Screen tab title="Departures" />;
+  const { stationId, side, loaded } = useBoardChoice();
+  const { position } = usePosition();
+  const [searching, setSearching] = useState(false);
+  const search = () => setSearching(true);
+
+  return (
+    <>
+      {stationId ? (
+        <BoardScreen stationId={stationId} side={side} onSearch={search} />
+      ) : (
+        loaded && <NoStationScreen onSearch={search} />
+      )}
+      {searching && (
+        <StationSearchSheet
+          near={position}
+          onPick={({ id }) => chooseStation(id)}
+          onClose={() => setSearching(false)}
+        />
+      )}
+    </>
+  );
 }

@@ -1,5 +1,6 @@
-import { Screen } from '../../components/ui';
+import { useLocalSearchParams } from 'expo-router';
+import { StationScreen } from '../../components/station/StationScreen';
 
-export default function StationScreen() {
-  return <Screen title="Station" />;
+export default function StationRoute() {
+  return <StationScreen id={useLocalSearchParams<{ id: string }>().id} />;
 }

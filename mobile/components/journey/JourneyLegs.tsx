@@ -6,6 +6,7 @@ import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 import { needsOf } from '../../lib/journey/access';
 import { useJourneyWords } from '../../lib/journey/journey-words';
+import { disruptionsOf } from '../../lib/journey/outlook';
 import { tripsPerBoarding } from '../../lib/journey/stops';
 import { space } from '../../lib/theme';
 import { Card } from '../ui';
@@ -13,7 +14,7 @@ import { ChangeRow } from './ChangeRow';
 import { RideLeg } from './RideLeg';
 import { WalkLeg } from './WalkLeg';
 
-export function JourneyLegs({ query, journey }: PlannedJourney & { disruptions: Disruption[] }) {
+export function JourneyLegs({ query, journey, disruptions }: PlannedJourney & { disruptions: Disruption[] }) {
   const day = useJourneyWords().day(journey);
   const stages = stagesOf(journey);
   const rides = stages.filter(isRide);
@@ -34,6 +35,7 @@ export function JourneyLegs({ query, journey }: PlannedJourney & { disruptions: 
               ride={stage}
               trips={trips[index] ?? [stage]}
               day={day}
+              disruptions={disruptionsOf(stage, disruptions)}
               needs={needsOf(query.options)}
               above={first ? undefined : 'walk'}
               below={last ? undefined : 'walk'}

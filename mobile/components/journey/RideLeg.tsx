@@ -1,3 +1,4 @@
+import type { Disruption } from '@perron/domain/disruption';
 import type { Ride } from '@perron/domain/journey';
 import { journeyDelayMin } from '@perron/domain/journey-state';
 import { useState } from 'react';
@@ -8,7 +9,8 @@ import { useJourneyWords } from '../../lib/journey/journey-words';
 import { endOf, startOf, stopsBetween, type Stop } from '../../lib/journey/stops';
 import { useStations } from '../../lib/stations/use-stations';
 import { space } from '../../lib/theme';
-import { Icon, RailLine, RIDE_ICONS, Row, StatusTag, Tag, Tappable, Text, type Track } from '../ui';
+import { DisruptionBanner } from '../disruptions/DisruptionBanner';
+import { FoldButton, Icon, RailLine, RIDE_ICONS, Row, StatusTag, Tag, Text, type Track } from '../ui';
 import { AccessTag } from './AccessTag';
 import { StopRow } from './StopRow';
 
@@ -16,13 +18,14 @@ interface Props {
   ride: Ride;
   /** The trips that it is made of: several where the traveller stays seated. */
   trips: Ride[];
+  disruptions: Disruption[];
   day: string;
   needs: Need[];
   above?: Track;
   below?: Track;
 }
 
-export function RideLeg({ ride, trips, day, needs, above, below }: Props) {
+export function RideLeg({ ride, trips, disruptions, day, needs, above, below }: Props) {
   const { t } = useTranslation();
   const words = useJourneyWords();
   const { byId } = useStations();
@@ -65,13 +68,13 @@ export function RideLeg({ ride, trips, day, needs, above, below }: Props) {
             ))}
           </Row>
         </View>
+        <DisruptionBanner compact disruptions={disruptions} />
         {stops.length > 0 && (
-          <Tappable aria-expanded={unfolded} onPress={() => setUnfolded(!unfolded)} style={styles.fold}>
-            <Text variant="smallLabel" color="link">
-              {t('journey.stops', { count: stops.length })}
-            </Text>
-            <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} color="link" size="medium" />
-          </Tappable>
+          <FoldButton
+            label={t('journey.stops', { count: stops.length })}
+            unfolded={unfolded}
+            onChange={setUnfolded}
+          />
         )}
       </RailLine>
 
@@ -106,12 +109,5 @@ const styles = StyleSheet.create({
   nonstop: { paddingBottom: space.md },
   line: { flexDirection: 'row', gap: space.xs },
   words: { flex: 1 },
-  fold: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    columnGap: space.xs,
-  },
   underName: { marginTop: -space.xs, marginBottom: space.sm },
 });

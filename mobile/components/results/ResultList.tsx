@@ -14,6 +14,7 @@ import type { Results } from '../../lib/results/use-results';
 import { useStations } from '../../lib/stations/use-stations';
 import { space } from '../../lib/theme';
 import { useNow } from '../../lib/use-now';
+import { DisruptionBanner } from '../disruptions/DisruptionBanner';
 import { FarWalkNotices } from '../journey/FarWalkNotices';
 import { FreshnessNotice, Notice, SectionHeading, ZoneNotice } from '../ui';
 import { JourneyCard } from './JourneyCard';
@@ -48,6 +49,7 @@ export function ResultList({ query, list, results }: Props) {
         updatedAt={list.updatedAtMs}
         live={live}
       />
+      <DisruptionBanner disruptions={disruptions} />
       <FarWalkNotices query={query} notices={notices} />
       {otherDayMs !== undefined && (
         <Notice

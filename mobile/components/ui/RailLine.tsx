@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useWindowDimensions, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { radius, size, space, themedStyles } from '../../lib/theme';
+import { useRoom } from '../../lib/use-room';
 
 /** `faded` is a ride that is passed or cancelled. */
 export type Track = 'ride' | 'faded' | 'walk';
@@ -9,8 +10,6 @@ export type Track = 'ride' | 'faded' | 'walk';
 const TIME_WIDTH = 72;
 /** Holds a long word. With less room than this, the platform moves under the name. */
 const PLACE_WIDTH = 104;
-/** With less room than this, as with large text, time and platform stand above the name. */
-const THREE_COLUMNS = 300;
 const LINE = 4;
 
 interface Props extends PropsWithChildren, Pick<ViewProps, 'onLayout'> {
@@ -30,8 +29,7 @@ interface Props extends PropsWithChildren, Pick<ViewProps, 'onLayout'> {
  */
 export function RailLine({ time, above, below, marker, trailing, onLayout, children }: Props) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const stacked = width / fontScale < THREE_COLUMNS;
+  const { narrow: stacked, fontScale } = useRoom();
   const faded = above !== 'ride' && below !== 'ride';
   const timeColumn = (
     <View aria-hidden style={[time ? styles.level : null, { minWidth: TIME_WIDTH * fontScale }]}>

@@ -1,6 +1,7 @@
 import type { Change, Journey, Ride, Walk } from '@perron/domain/journey';
 import { journeyDelayMin, ridesOf } from '@perron/domain/journey-state';
 import { daysBetween, localDay } from '@perron/domain/time';
+import type { RunLabel } from '@perron/domain/trip';
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +28,7 @@ function journeyWords(t: TFunction, format: Formatter, stations: StationDirector
   }
 
   /** A bus is never taken for a train, whatever its line is called. */
-  function service({ kind, routeName }: Ride) {
+  function service({ kind, routeName }: Pick<RunLabel, 'kind' | 'routeName'>) {
     const word = t(`common.kind.${kind}`);
     return kind === 'train' || routeName.toLowerCase().includes(word.toLowerCase())
       ? routeName
@@ -51,7 +52,9 @@ function journeyWords(t: TFunction, format: Formatter, stations: StationDirector
     day,
     transfers,
     service,
-    ride: (ride: Ride) => t('journey.ride', { service: service(ride), headsign: ride.headsign }),
+    translated: stations.translated,
+    ride: (ride: Pick<RunLabel, 'kind' | 'routeName' | 'headsign'>) =>
+      t('journey.ride', { service: service(ride), headsign: stations.translated(ride.headsign) }),
 
     walk: (walk: Walk) =>
       t(walk.estimated ? 'journey.walkEstimated' : 'journey.walk', {

@@ -9,6 +9,7 @@ export function stationDirectory(all: Station[], language: string, networkZone: 
   const stations = new Map<string | undefined, Station>();
   for (const station of all) for (const id of station.formerIds ?? []) stations.set(id, station);
   for (const station of all) stations.set(station.id, station);
+  const translations = new Map(all.map(({ name, names }) => [name, names[language]]));
   let search: Search | undefined;
 
   function nameOf(id: string | undefined, otherwise: string) {
@@ -20,6 +21,8 @@ export function stationDirectory(all: Station[], language: string, networkZone: 
     all,
     byId: (id: string | undefined) => stations.get(id),
     nameOf,
+    /** For a name that comes without its station's id, such as a train's destination. */
+    translated: (name: string) => translations.get(name) ?? name,
     placeName: (place: Place) => nameOf(place.stationId, place.label),
     /** With no station, the network's zone. */
     zoneOf: (id?: string) => stations.get(id)?.timeZone ?? networkZone,

@@ -39,6 +39,9 @@ export default {
     needsConnection: 'This needs a connection. It will load when you are back online.',
   },
   freshness: {
+    updated: 'Updated {{time}}',
+    refreshing: 'Last updated {{time}} · refreshing',
+    refreshed: 'Up to date',
     offline: 'Offline · Last updated {{time}}',
     failed: 'Could not refresh · Last updated {{time}}',
     staleFeed: 'Live data is unavailable right now. Times are as planned.',

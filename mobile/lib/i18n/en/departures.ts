@@ -1,1 +1,40 @@
-export default {};
+export default {
+  side: { departures: 'Departures', arrivals: 'Arrivals' },
+  board: 'Board',
+  map: 'Map',
+  search: 'Search',
+  choose: {
+    title: 'Choose a station',
+    text: 'See when the next trains leave, from which platform, and what has changed.',
+  },
+  from: 'From {{place}}',
+  endsAt: 'Ends at {{place}}',
+  startsAt: 'Starts at {{place}}',
+  newPlatform: 'New platform',
+  extra: 'Extra',
+  spoken: {
+    to: '{{time}} {{service}} to {{place}}',
+    from: '{{time}} {{service}} from {{place}}',
+    extra: 'extra service',
+  },
+  empty: {
+    departures: 'No departures in the next {{hours}} hours',
+    arrivals: 'No arrivals in the next {{hours}} hours',
+  },
+  wasEmpty: { departures: 'No departures at the last update', arrivals: 'No arrivals at the last update' },
+  next: { departures: 'Next departure · {{day}}', arrivals: 'Next arrival · {{day}}' },
+  noneLater: 'The timetable has none later either. Try a station nearby.',
+  offline: 'This board needs a connection. It will load when you are back online.',
+  trip: {
+    waiting: 'Yet to leave {{name}}',
+    approaching: 'Next stop: {{name}}',
+    standing: 'Now at {{name}}',
+    arrived: 'Arrived at {{name}}',
+    byTimetable: 'No live data: going by the timetable',
+    byLastKnown: 'Going by the last known times',
+    here: 'On its way',
+    arrival: 'Arrival {{time}}',
+    passed: 'Already passed.',
+    offline: 'The stops need a connection. They will load when you are back online.',
+  },
+};

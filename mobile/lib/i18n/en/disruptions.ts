@@ -1,1 +1,51 @@
-export default {};
+export default {
+  tabs: { current: 'Current', planned: 'Planned works' },
+  kind: {
+    disruption: 'Disruption',
+    planned_work: 'Planned works',
+    mayNotRun: 'May not run',
+    general: 'General notice',
+  },
+  sheet: 'Travel notices',
+  filter: 'My saved trips only',
+  hiddenNotices_one: '{{count}} general notice is hidden',
+  hiddenNotices_other: '{{count}} general notices are hidden',
+  showAll: 'Show all',
+  affectsTrip: 'Affects your trip',
+  trainsMayNotRun: 'Trains may not run',
+  cause: 'Cause',
+  advice: 'Advice',
+  alternativeTransport: 'Alternative transport',
+  openEnded: '{{start}}, until further notice',
+  more_one: 'and {{count}} more',
+  more_other: 'and {{count}} more',
+  readAll: 'Read all',
+  stations_one: '{{count}} station',
+  stations_other: '{{count}} stations',
+  staleFeed: 'Live data is unavailable right now. New disruptions may be missing.',
+  offline: 'Without a connection, Perron cannot tell whether there are disruptions.',
+  clear: {
+    current: 'No disruptions right now',
+    planned: 'No works planned',
+    saved: 'Nothing affects your saved trips',
+  },
+  noTrips: { title: 'No saved trips yet', text: 'Save a trip, and this shows only what happens along it.' },
+  elsewhere: {
+    current: { title: 'Works are planned along your saved trips', action: 'Show planned works' },
+    planned: { title: 'There is a disruption along your saved trips', action: 'Show current' },
+  },
+  unsure: {
+    old: {
+      title: 'Not known right now',
+      text: 'There were none at the last update, but that may have changed.',
+    },
+    stale: {
+      title: 'Not known right now',
+      text: 'There were none in the railway’s last report, but that may have changed.',
+    },
+    noFeed: {
+      title: 'None announced',
+      text: 'This network gives Perron no live data, so check at the station too.',
+    },
+  },
+};

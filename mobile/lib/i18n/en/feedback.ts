@@ -1,1 +1,30 @@
-export default {};
+export default {
+  title: 'Feedback',
+  about: 'Category',
+  category: { bug: 'Bug', idea: 'Idea', question: 'Question' },
+  message: 'Message',
+  prompt: {
+    bug: 'What went wrong, and what did you expect?',
+    idea: 'What would make Perron better?',
+    question: 'What would you like to know?',
+  },
+  counter: '{{length, number}} / {{limit, number}}',
+  tooLong: 'Shorten your message to {{limit, number}} characters.',
+  unreadable: 'Your message holds a character that cannot be sent. Type any pasted text again.',
+  replyTo: {
+    label: 'Email address (optional)',
+    hint: 'Only used to answer you.',
+    signedIn: 'Leave it empty to get the answer at {{address}}.',
+  },
+  attachVersion: 'Attach app version',
+  submit: 'Submit',
+  offline: 'Your draft is kept. Submit it when you are back online.',
+  notSent: 'Not sent. Your draft is kept',
+  hourlyLimit_one: 'You can send {{limit}} messages an hour. Try again in {{count}} minute.',
+  hourlyLimit_other: 'You can send {{limit}} messages an hour. Try again in {{count}} minutes.',
+  thanks: {
+    title: 'Thank you',
+    text: 'We have received your message.',
+    answerTo: 'We have received your message. Any answer goes to {{address}}.',
+  },
+};

@@ -1,1 +1,27 @@
-export default {};
+export default {
+  title: 'Station',
+  nextDepartures: 'Next departures',
+  allDepartures: 'All departures',
+  departuresUnknown: 'The departures could not be loaded',
+  disruptionsUnknown: 'Disruptions at this station could not be checked.',
+  facilities: 'Facilities',
+  shops: 'Shops',
+  noInformation: 'No information yet',
+  offline: 'Facilities and shops need a connection. They will load when you are back online.',
+  gone: { title: 'Station not found', text: 'It is not in the current timetable.', action: 'Go back' },
+  category: {
+    toilets: 'Toilets',
+    lifts: 'Lifts',
+    bike_parking: 'Bike parking',
+    ticket_machines: 'Ticket machines',
+    assistance_point: 'Assistance point',
+  },
+  hours: {
+    openUntil: 'Open now · until {{when}}',
+    alwaysOpen: 'Open now · day and night',
+    opens: 'Closed · opens {{when}}',
+    unknown: 'Hours unknown',
+    closed: 'Closed',
+    allDay: 'All day',
+  },
+};

@@ -1,4 +1,11 @@
 import type en from '../en/about';
 import type { Wording } from '../wording';
 
-export default {} satisfies Wording<typeof en>;
+export default {
+  version: 'Versie {{version}}',
+  legal: { privacy: 'Privacy', terms: 'Voorwaarden', 'delete-account': 'Je account verwijderen' },
+  data: 'Netwerk en gegevens',
+  validUntil: 'Dienstregeling tot en met {{date}}',
+  credit: { timetable: 'Dienstregeling', places: 'Adressen en straten' },
+  noBrowser: 'Geen browser kon {{url}} openen',
+} satisfies Wording<typeof en>;

@@ -42,6 +42,9 @@ export default {
     needsConnection: 'Hiervoor is verbinding nodig. Het laadt zodra je weer online bent.',
   },
   freshness: {
+    updated: 'Bijgewerkt {{time}}',
+    refreshing: 'Laatst bijgewerkt {{time}} · laden',
+    refreshed: 'Bijgewerkt',
     offline: 'Offline · Laatst bijgewerkt {{time}}',
     failed: 'Vernieuwen mislukt · Laatst bijgewerkt {{time}}',
     staleFeed: 'Er is nu geen live-informatie. Je ziet de geplande tijden.',

@@ -1,0 +1,67 @@
+import type { Call, RideKind } from '@perron/domain/trip';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type ViewProps } from 'react-native';
+import { space } from '../../lib/theme';
+import type { Progress } from '../../lib/trip/progress';
+import { Card, RailLine, RIDE_ICONS, Row, Tag, type Track } from '../ui';
+import { TripStop } from './TripStop';
+
+interface Props {
+  calls: Call[];
+  kind: RideKind;
+  day: string;
+  /** The position of the call that the traveller came from. */
+  tapped: number;
+  progress: Progress | undefined;
+  old: boolean;
+  onListLayout: ViewProps['onLayout'];
+  onStopLayout: ViewProps['onLayout'];
+}
+
+export function TripStops({ calls, kind, day, tapped, progress, old, onListLayout, onStopLayout }: Props) {
+  const { t } = useTranslation();
+  const reached = progress?.position ?? 0;
+  const lastServed = calls.findLastIndex(({ cancelled }) => !cancelled);
+
+  function trackInto(position: number): Track | undefined {
+    if (position === 0 || position === calls.length) return undefined;
+    return position > reached && position <= lastServed ? 'ride' : 'faded';
+  }
+
+  return (
+    <Card style={styles.card} onLayout={onListLayout}>
+      {calls.map((call, position) => {
+        const approached = position === reached && progress?.state === 'approaching';
+        return (
+          <Fragment key={position}>
+            {approached && (
+              <RailLine above="faded" below="ride">
+                <Row>
+                  <Tag
+                    tone={progress.live && !old ? 'accent' : 'neutral'}
+                    icon={RIDE_ICONS[kind]}
+                    label={t('departures.trip.here')}
+                  />
+                </Row>
+              </RailLine>
+            )}
+            <TripStop
+              call={call}
+              day={day}
+              old={old}
+              tapped={position === tapped}
+              end={position === 0 || position === calls.length - 1}
+              passed={position < reached}
+              above={approached ? 'ride' : trackInto(position)}
+              below={trackInto(position + 1)}
+              onLayout={position === tapped ? onStopLayout : undefined}
+            />
+          </Fragment>
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 0, paddingVertical: space.sm } });
