@@ -27,6 +27,11 @@ export default defineConfig({
       use: { viewport: { width: 390, height: 844 }, hasTouch: true },
     },
     { name: 'panel', testMatch: 'panel*.spec.ts', dependencies: ['build-panel'] },
-    { name: 'release', testMatch: 'release*.spec.ts', timeout: BUILD_TIMEOUT_MS },
+    {
+      name: 'release',
+      testMatch: 'release*.spec.ts',
+      dependencies: ['build-panel'],
+      timeout: BUILD_TIMEOUT_MS,
+    },
   ],
 });
