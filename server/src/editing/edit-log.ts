@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { editorOnly } from '../accounts/guards';
 import type { Caller } from '../accounts/sessions';
 import type { Transaction } from '../db/database';
+import { putRows } from '../db/put-rows';
 import { hasWords } from '../db/word-search';
 import type { Context } from '../feature';
 import { endpoint } from '../http/endpoint';
@@ -33,7 +34,7 @@ export async function logEdits(tx: Transaction, by: Author, entries: Entry[]): P
     ...by,
     words: `${by.editor} ${entry.label} ${entry.place}`,
   }));
-  await tx.insert(editLog).values(rows);
+  await putRows(tx, editLog, rows);
 }
 
 export const editLogEndpoint = (context: Context) =>

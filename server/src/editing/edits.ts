@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { EditSummary } from '@perron/domain/edit-log';
-import { getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
-import type { PgTable } from 'drizzle-orm/pg-core';
+import { inArray, type SQL } from 'drizzle-orm';
 import type { Database, Transaction } from '../db/database';
+import { putRows } from '../db/put-rows';
 import type { Timetable } from '../timetable/timetable';
 import { logEdits, type Author } from './edit-log';
 import type { RecordKind, Stored } from './record-kinds';
@@ -14,7 +13,7 @@ import { asOfToday } from './station-ids';
 export type Edit<Values> =
   { before?: Stored<Values>; after: Values } | { before: Stored<Values>; after?: undefined };
 
-// A statement takes 65,535 values at most, and other requests get their turn between batches.
+// Other requests get their turn between batches.
 const EDITS_PER_BATCH = 500;
 
 /** The records that meet a condition, with their stations as the timetable has them today. */
@@ -48,16 +47,6 @@ export function summarise<Values>(kind: RecordKind<Values>, edit: Edit<Values>):
 export const saysTheSame = <Values>(kind: RecordKind<Values>, one: Values, other: Values) =>
   isDeepStrictEqual([kind.fields(one), kind.stations(one)], [kind.fields(other), kind.stations(other)]);
 
-/** Inserts each row, or overwrites the one with its id. */
-function upsert(tx: Transaction, table: PgTable, rows: object[]) {
-  const columns = getTableColumns(table);
-  const offered = Object.keys(columns).map((key) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]);
-  return tx
-    .insert(table)
-    .values(rows)
-    .onConflictDoUpdate({ target: columns.id, set: Object.fromEntries(offered) });
-}
-
 async function saveBatch<Values>(
   tx: Transaction,
   kind: RecordKind<Values>,
@@ -83,7 +72,7 @@ async function saveBatch<Values>(
   });
 
   if (removedIds.length > 0) await tx.delete(kind.table).where(inArray(kind.table.id, removedIds));
-  if (saved.length > 0) await upsert(tx, kind.table, saved);
+  if (saved.length > 0) await putRows(tx, kind.table, saved);
   await logEdits(tx, by, entries);
   return saved;
 }

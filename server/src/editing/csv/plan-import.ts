@@ -67,13 +67,16 @@ export async function planImport<Own>(
     if (remove && before) {
       edits.push({ row, before });
       counts.removed++;
-    } else if (remove || (before && saysTheSame(sheet, before, after))) {
+    } else if (remove) {
+      problems.push({ row, column: 'remove', message: `There is no such ${sheet.subject} to remove.` });
+    } else if (before && saysTheSame(sheet, before, after)) {
       counts.unchanged++;
     } else {
       edits.push({ row, before, after });
       counts[before ? 'changed' : 'added']++;
     }
   }
+  problems.sort((a, b) => a.row - b.row);
   const effects = edits.map(({ before, after }) => [before?.id, before?.version, after]);
   return { counts, edits, problems, fingerprint: digest(JSON.stringify([effects, problems])) };
 }

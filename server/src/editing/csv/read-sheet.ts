@@ -10,7 +10,7 @@ import { unmarked } from './cells';
 
 const DELIMITERS = [',', ';', '\t'];
 const HEADER_WITHIN_LINES = 50;
-const MOST_COLUMNS = 200;
+const LONGEST_ROW = 20_000;
 const LINES_PER_TURN = 500;
 
 export interface Layout {
@@ -54,6 +54,8 @@ function linesOf(file: Uint8Array): string[] {
     const most = IMPORT_LIMITS.lines.toLocaleString('en');
     throw new Refusal('too_large', `This file has over ${most} lines. Import it in parts.`);
   }
+  const tooLong = lines.findIndex((line) => line.length > LONGEST_ROW);
+  if (tooLong >= 0) throw unreadable(`Line ${tooLong + 1} is too long for a row of a spreadsheet.`);
   if (lines.at(-1) === '') throw unreadable('This file is empty.');
   return lines;
 }
@@ -62,7 +64,7 @@ function linesOf(file: Uint8Array): string[] {
 function findHeader(lines: string[], layout: Layout) {
   for (const [index, line] of lines.slice(0, HEADER_WITHIN_LINES).entries()) {
     for (const delimiter of DELIMITERS) {
-      const names = line.split(delimiter, MOST_COLUMNS).map((title) => columnNamed(title, layout));
+      const names = line.split(delimiter).map((title) => columnNamed(title, layout));
       const hasStation = names.includes('station') || names.includes('station_id');
       if (hasStation && names.includes(layout.required)) return { index, delimiter };
     }
@@ -85,7 +87,8 @@ async function recordsOf(lines: string[], delimiter: string, firstRow: number): 
     trim: true,
     relax_quotes: true,
     relax_column_count: true,
-    ignore_last_delimiters: MOST_COLUMNS,
+    // No line is this long, so only an open quotation mark gets here.
+    max_record_size: 4 * LONGEST_ROW,
   });
   try {
     return await Readable.from(inTurns(lines)).pipe(parser).toArray();
@@ -117,11 +120,12 @@ export async function readSheet(file: Uint8Array, layout: Layout) {
     layout,
   );
 
+  const known = columns.flatMap((column, at) => (column ? [{ column, at }] : []));
   const width = titles.findLastIndex(Boolean) + 1;
   const rows = records.flatMap((record, position): SheetRow[] => {
-    const texts = record.map((cell) => unmarked(cell.trim()));
+    const texts = record.map((cell) => cell.trim());
     if (!texts.some(Boolean)) return [];
-    const cells = columns.flatMap((column, at) => (column ? [[column, texts[at] ?? '']] : []));
+    const cells = known.map(({ column, at }) => [column, unmarked(texts[at] ?? '')]);
     const overflows = texts.slice(width).some(Boolean);
     return [{ row: index + position + 2, cells: Object.fromEntries(cells), overflows }];
   });

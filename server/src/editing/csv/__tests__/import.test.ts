@@ -114,6 +114,7 @@ test('a column or a record that the file lacks is left alone, and removing has t
     { name: 'Books', category: 'Reading', openingHours: [{ day: 1 }] },
     { name: 'Kiosk' },
   ]);
+  expect(places(await preview('station,name,remove\nAlder,Kiosc,yes'))).toEqual(['2 remove']);
 });
 
 test.each([',', ';'])('importing an export changes nothing (%s)', async (delimiter) => {

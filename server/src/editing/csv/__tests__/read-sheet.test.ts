@@ -51,6 +51,7 @@ test.each([
   ['a column twice', 'station,name,Name', '"name" twice'],
   ['some days only', 'station,name,mon,tue,wed,thu,fri', 'lacks saturday, sunday'],
   ['an open quotation mark', 'Title\nstation,name\nA,Deli\nB,"Kiosk\nC,Books', 'Row 4'],
+  ['an endless line', `station,name\n${','.repeat(30_000)}`, 'Line 2 is too long'],
   ['too many lines', `station,name\n${'A,x\n'.repeat(50_000)}`, 'over 50,000 lines'],
 ])('refuses %s, and says why', async (_name, file, why) => {
   await expect(read(file)).rejects.toThrow(why);
