@@ -12,7 +12,7 @@ import { useCount } from '../api/queries';
 import { session } from '../api/session';
 import { RADIUS } from '../theme/tokens';
 import { Tag } from '../ui/Tag';
-import { figure, inWords } from '../words';
+import { inWords } from '../words';
 import { Wordmark } from './Wordmark';
 
 const SECTIONS = {
@@ -39,6 +39,7 @@ const frame = {
 
 const entry = {
   justifyContent: 'start',
+  minWidth: 160,
   gap: 1.5,
   minHeight: 48,
   px: 1.5,
@@ -71,7 +72,7 @@ export function Sidebar() {
               {inWords(name)}
             </Box>
             {name === 'feedback' && unread > 0 && (
-              <Tag tone="warning">{unread > 99 ? '99+' : `${figure(unread)} new`}</Tag>
+              <Tag tone="warning">{unread > 99 ? '99+' : `${unread} new`}</Tag>
             )}
           </ButtonBase>
         ))}

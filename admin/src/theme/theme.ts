@@ -1,10 +1,11 @@
 import { alpha, lighten, type Shadows } from '@mui/material/styles';
+import { palettes, type Palette } from '@perron/domain/palette';
 import type { RaThemeOptions } from 'react-admin';
-import { DARK, LIGHT, RADIUS, type Tokens } from './tokens';
+import { RADIUS, tonesOf } from './tokens';
 
 declare module '@mui/material/styles' {
   interface PaletteOptions {
-    tones?: Tokens['tones'];
+    tones?: ReturnType<typeof tonesOf>;
     outline?: string;
   }
 }
@@ -30,7 +31,7 @@ const typography: RaThemeOptions['typography'] = {
   button: { ...size(15, 20), textTransform: 'none' },
 };
 
-function components({ card, ink, muted, link, accent, accentInk, outline, hairline, paper }: Tokens) {
+function components({ card, ink, muted, link, accent, accentInk, outline, hairline, paper }: Palette) {
   const edge = `1px solid ${hairline}`;
   const focusRing = { outline: `2px solid ${accentInk}`, outlineOffset: 2 };
   return {
@@ -54,7 +55,7 @@ function components({ card, ink, muted, link, accent, accentInk, outline, hairli
         root: { minHeight: 44, paddingInline: 16, borderRadius: RADIUS.card, whiteSpace: 'nowrap' },
         containedPrimary: {
           paddingInline: 24,
-          color: accent.text,
+          color: accent.ink,
           backgroundColor: accent.fill,
           '&:hover': { backgroundColor: lighten(accent.fill, 0.15) },
         },
@@ -121,18 +122,18 @@ function components({ card, ink, muted, link, accent, accentInk, outline, hairli
   } satisfies RaThemeOptions['components'];
 }
 
-const themeOf = (mode: 'light' | 'dark', tokens: Tokens): RaThemeOptions => ({
+const themeOf = (mode: 'light' | 'dark', tokens: Palette): RaThemeOptions => ({
   palette: {
     mode,
     primary: { main: tokens.accentInk },
     secondary: { main: tokens.link },
-    error: { main: tokens.tones.critical.text },
+    error: { main: tokens.critical.ink },
     background: { default: tokens.paper, paper: tokens.card },
     text: { primary: tokens.ink, secondary: tokens.muted },
     action: { hover: alpha(tokens.ink, 0.04) },
     divider: tokens.hairline,
     outline: tokens.outline,
-    tones: tokens.tones,
+    tones: tonesOf(tokens),
   },
   typography,
   shape: { borderRadius: parseInt(RADIUS.field) },
@@ -140,5 +141,5 @@ const themeOf = (mode: 'light' | 'dark', tokens: Tokens): RaThemeOptions => ({
   components: components(tokens),
 });
 
-export const lightTheme = themeOf('light', LIGHT);
-export const darkTheme = themeOf('dark', DARK);
+export const lightTheme = themeOf('light', palettes.light);
+export const darkTheme = themeOf('dark', palettes.dark);
