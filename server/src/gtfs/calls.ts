@@ -11,13 +11,13 @@ export const BLANK = -1;
 
 export type Calls = ReturnType<typeof emptyCalls>;
 
-export const emptyCalls = (count: number) => ({
-  stop: new Int32Array(count),
-  arrival: new Int32Array(count),
-  departure: new Int32Array(count),
+export const emptyCalls = (count: number, ints = (length: number): Int32Array => new Int32Array(length)) => ({
+  stop: ints(count),
+  arrival: ints(count),
+  departure: ints(count),
   flags: new Uint8Array(count),
-  sequence: new Int32Array(count),
-  headsign: new Int32Array(count),
+  sequence: ints(count),
+  headsign: ints(count),
 });
 
 /** Spreads the time between two timed calls over those between them, by distance and in whole minutes. */

@@ -1,11 +1,20 @@
+/// <reference lib="es2024.arraybuffer" />
+
+/**
+ * For columns that an import throws away. A resizable buffer comes straight from the system and goes back to
+ * it, whereas the allocator behind ordinary ones keeps what is freed, even after the worker has ended.
+ */
+export const scratchInts = (length: number): Int32Array =>
+  new Int32Array(new ArrayBuffer(length * 4, { maxByteLength: length * 4 }), 0, length);
+
 /** A column of whole numbers that grows as rows are read. */
 export class IntList {
-  values = new Int32Array(1024);
+  values: Int32Array = new Int32Array(1024);
   length = 0;
 
   push(value: number): void {
     if (this.length === this.values.length) {
-      const grown = new Int32Array(this.length * 2);
+      const grown = scratchInts(this.length * 2);
       grown.set(this.values);
       this.values = grown;
     }

@@ -1,6 +1,6 @@
 import type { Archive } from './archive';
 import { ALIGHTS, BLANK, BOARDS, emptyCalls, settleTimes, type Calls } from './calls';
-import { groupRows, IntList, Numbering, rowsOf } from './columns';
+import { groupRows, IntList, Numbering, rowsOf, scratchInts } from './columns';
 import { FEED_LIMITS } from './limits';
 import { FeedError, quoted } from './problems';
 import type { Stop } from './stops';
@@ -100,7 +100,7 @@ async function readRows(archive: Archive, trips: Trips, stops: Map<string, Stop>
 export async function readStopTimes(archive: Archive, trips: Trips, stops: Map<string, Stop>) {
   const { rows, owners, headsigns } = await readRows(archive, trips, stops);
   const byTrip = groupRows(rows.trip.filled, owners.length, rows.sequence.values);
-  const calls: Calls = emptyCalls(rows.trip.length);
+  const calls: Calls = emptyCalls(rows.trip.length, scratchInts);
   const positions = [...stops.values()];
   const lines: number[] = [];
   let call = 0;
