@@ -35,6 +35,8 @@ export interface OptionsQuery {
   overrunSeconds?: number;
 }
 
+const FIRST_LOOK_SECONDS = 2 * 3600;
+
 /** In the network's own time, where every search looks forwards. */
 interface Times {
   start: number;
@@ -44,6 +46,23 @@ interface Times {
 function inFrame(network: Network, { fromSec, untilSec }: Period) {
   const [a, b] = [toFrameTime(network, fromSec), toFrameTime(network, untilSec)];
   return { earliest: Math.min(a, b) | 0, latest: Math.max(a, b) | 0 };
+}
+
+function setOut(network: Network, query: OptionsQuery, arriveBy: number) {
+  const { origins, destinations, wishes, running } = query;
+  const sweep = new Sweep(network, network.mirrored ? origins : destinations, wishes, running, arriveBy);
+  return { sweep, starts: new Starts(sweep, network.mirrored ? destinations : origins, arriveBy) };
+}
+
+/** A search without a limit would ride every train there is, so this one looks ever further until it arrives. */
+function soonestGoal(network: Network, query: OptionsQuery, start: number, latest: number): number {
+  for (let arriveBy = start; arriveBy < latest; ) {
+    arriveBy = Math.min(latest, arriveBy + Math.max(FIRST_LOOK_SECONDS, arriveBy - start));
+    const { sweep, starts } = setOut(network, query, arriveBy);
+    const soonest = sweep.explore(starts.take(start)).at(-1);
+    if (soonest) return soonest.time;
+  }
+  return NEVER;
 }
 
 /** Lowers the limits to what is worth finding from this start. */
@@ -65,27 +84,20 @@ function retire(sweep: Sweep, query: OptionsQuery, fewestTrains: number, earlies
 
 function search(network: Network, query: OptionsQuery, departure: Period, arrival: Period): Option[] {
   const { mirrored } = network;
-  const { origins, destinations, slowerSeconds, overrunSeconds = 0 } = query;
+  const { slowerSeconds, overrunSeconds = 0 } = query;
   const startTimes = inFrame(network, mirrored ? arrival : departure);
   const goalTimes = inFrame(network, mirrored ? departure : arrival);
   const lastStart = mirrored ? startTimes.earliest - overrunSeconds : startTimes.earliest;
 
-  const sweep = new Sweep(
-    network,
-    mirrored ? origins : destinations,
-    query.wishes,
-    query.running,
-    goalTimes.latest,
-  );
-  const starts = new Starts(sweep, mirrored ? destinations : origins, goalTimes.latest);
-  const selection = new Selection(query, mirrored ? goalTimes : startTimes);
-
-  // Of journeys that set out this much too late only the arrival matters, so one pass takes them all.
+  // A journey that sets out this much too late ousts every option with a change that arrives no sooner.
   const farLater = startTimes.latest + slowerSeconds + 1;
-  const found = sweep
-    .explore(starts.take(farLater))
-    .map(({ time }): Times => ({ start: farLater, goal: time }));
+  const farLaterGoal = soonestGoal(network, query, farLater, goalTimes.latest);
+  const { sweep, starts } = setOut(network, query, goalTimes.latest);
+  sweep.tighten(2, farLaterGoal);
+  sweep.explore(starts.take(farLater));
 
+  const selection = new Selection(query, mirrored ? goalTimes : startTimes);
+  const found: Times[] = [];
   for (let start = starts.nextTime(); start >= lastStart; start = starts.nextTime()) {
     if (start < startTimes.earliest) selection.close();
     narrow(sweep, query, found, start);
