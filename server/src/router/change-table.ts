@@ -12,7 +12,7 @@ export const PARTICULAR = -1;
 
 const TABLES_KEPT = 32;
 
-/** The links from each station to itself and to its neighbours, from `first[station]` up to the next station's. */
+/** The links from each station, first to itself and then to its neighbours. */
 export interface ChangeTable {
   first: Int32Array;
   to: Int32Array;

@@ -43,26 +43,29 @@ interface Times {
   goal: number;
 }
 
+const overrunOf = ({ take, overrunSeconds = 0 }: OptionsQuery) => (take === 'first' ? overrunSeconds : 0);
+
 function inFrame(network: Network, { fromSec, untilSec }: Period) {
   const [a, b] = [toFrameTime(network, fromSec), toFrameTime(network, untilSec)];
   return { earliest: Math.min(a, b) | 0, latest: Math.max(a, b) | 0 };
 }
 
-function setOut(network: Network, query: OptionsQuery, arriveBy: number) {
+/**
+ * Starts a search by taking all departures from `farLater` on in one pass. They leave so long after the wanted
+ * period that the first to arrive ousts every option with a change that arrives no sooner. Without a limit that
+ * pass would ride every train there is, so it looks a little further each time until it gets there.
+ */
+function setOut(network: Network, query: OptionsQuery, farLater: number, arriveBy: number) {
   const { origins, destinations, wishes, running } = query;
-  const sweep = new Sweep(network, network.mirrored ? origins : destinations, wishes, running, arriveBy);
-  return { sweep, starts: new Starts(sweep, network.mirrored ? destinations : origins, arriveBy) };
-}
-
-/** A search without a limit would ride every train there is, so this one looks ever further until it arrives. */
-function soonestGoal(network: Network, query: OptionsQuery, start: number, latest: number): number {
-  for (let arriveBy = start; arriveBy < latest; ) {
-    arriveBy = Math.min(latest, arriveBy + Math.max(FIRST_LOOK_SECONDS, arriveBy - start));
-    const { sweep, starts } = setOut(network, query, arriveBy);
-    const soonest = sweep.explore(starts.take(start)).at(-1);
-    if (soonest) return soonest.time;
+  for (let lookSeconds = FIRST_LOOK_SECONDS; ; lookSeconds += lookSeconds >> 1) {
+    const sweep = new Sweep(network, network.mirrored ? origins : destinations, wishes, running, arriveBy);
+    const starts = new Starts(sweep, network.mirrored ? destinations : origins, arriveBy);
+    const limit = farLater + lookSeconds;
+    sweep.tighten(2, limit);
+    const soonest = sweep.explore(starts.take(farLater)).at(-1)?.time ?? NEVER;
+    sweep.tighten(2, soonest);
+    if (soonest < limit || limit > arriveBy) return { sweep, starts };
   }
-  return NEVER;
 }
 
 /** Lowers the limits to what is worth finding from this start. */
@@ -84,21 +87,19 @@ function retire(sweep: Sweep, query: OptionsQuery, fewestTrains: number, earlies
 
 function search(network: Network, query: OptionsQuery, departure: Period, arrival: Period): Option[] {
   const { mirrored } = network;
-  const { slowerSeconds, overrunSeconds = 0 } = query;
+  const { slowerSeconds } = query;
+  const overrunSeconds = overrunOf(query);
   const startTimes = inFrame(network, mirrored ? arrival : departure);
   const goalTimes = inFrame(network, mirrored ? departure : arrival);
-  const lastStart = mirrored ? startTimes.earliest - overrunSeconds : startTimes.earliest;
 
-  // A journey that sets out this much too late ousts every option with a change that arrives no sooner.
-  const farLater = startTimes.latest + slowerSeconds + 1;
-  const farLaterGoal = soonestGoal(network, query, farLater, goalTimes.latest);
-  const { sweep, starts } = setOut(network, query, goalTimes.latest);
-  sweep.tighten(2, farLaterGoal);
-  sweep.explore(starts.take(farLater));
-
+  const { sweep, starts } = setOut(network, query, startTimes.latest + slowerSeconds + 1, goalTimes.latest);
   const selection = new Selection(query, mirrored ? goalTimes : startTimes);
   const found: Times[] = [];
-  for (let start = starts.nextTime(); start >= lastStart; start = starts.nextTime()) {
+  for (
+    let start = starts.nextTime();
+    start >= startTimes.earliest - overrunSeconds;
+    start = starts.nextTime()
+  ) {
     if (start < startTimes.earliest) selection.close();
     narrow(sweep, query, found, start);
     retire(sweep, query, starts.fewestTrains, goalTimes.earliest);
@@ -130,14 +131,13 @@ function search(network: Network, query: OptionsQuery, departure: Period, arriva
  * the latest departure that makes it. The asked time then bounds the search from its very first step.
  */
 export async function findOptions(schedule: Schedule, query: OptionsQuery): Promise<Option[]> {
-  const { departure, arrival, longestSeconds, overrunSeconds = 0 } = query;
+  const { departure, arrival, longestSeconds } = query;
   const fromSec = Math.max(departure.fromSec, arrival.fromSec - longestSeconds);
   const untilSec = Math.min(arrival.untilSec, departure.untilSec + longestSeconds);
   const leaving = { fromSec, untilSec: Math.min(departure.untilSec, untilSec) };
   const arriving = { fromSec: Math.max(arrival.fromSec, fromSec), untilSec };
   if (leaving.untilSec < fromSec || arriving.fromSec > untilSec) return [];
 
-  const mirrored = query.take === 'first';
-  const frame = { mirrored, fromSec, untilSec: mirrored ? untilSec + overrunSeconds : untilSec };
+  const frame = { mirrored: query.take === 'first', fromSec, untilSec: untilSec + overrunOf(query) };
   return search(await networkFor(schedule, frame), query, leaving, arriving);
 }

@@ -1,6 +1,9 @@
+import { GtfsFeed } from '@perron/dev/feeds/gtfs-feed';
+import { snapshotOf } from '@perron/dev/testing/snapshot-of';
 import { at, TEST_DAY } from '@perron/dev/testing/test-day';
+import { timetableOf } from '@perron/dev/testing/timetable-of';
 import { toMs } from '@perron/domain/time';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import type { Snapshot } from '../../live/snapshot';
 import { findStation } from '../../timetable/lookup';
 import { findOptions, type Option } from '../find-options';
@@ -91,4 +94,30 @@ describe.each([
     });
     expect(compared).toBeGreaterThan(runs * QUESTIONS);
   });
+});
+
+test.each(['first', 'last'] as const)('stops searching once it has the %s options', async (take) => {
+  const feed = new GtfsFeed();
+  for (let hour = 10; hour < 20; hour++) feed.trip(`S${hour}`, `Alder ${hour}:00, Harbour ${hour}:30`);
+  const plan = await timetableOf(feed);
+  const [origins, destinations] = ['Alder', 'Harbour'].map((id) => [
+    { station: findStation(plan, id), seconds: 0, distanceM: 0 },
+  ]);
+  const day = { fromSec: toMs(at('06:00')) / 1000, untilSec: toMs(at('23:00')) / 1000 };
+  const counts = vi.fn(() => true);
+
+  await findOptions(snapshotOf(plan), {
+    origins,
+    destinations,
+    wishes: {},
+    running: 'planned',
+    departure: day,
+    arrival: day,
+    take,
+    count: 2,
+    counts,
+    slowerSeconds: HOUR,
+    longestSeconds: 24 * HOUR,
+  });
+  expect(counts).toHaveBeenCalledTimes(2);
 });
