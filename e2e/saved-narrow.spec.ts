@@ -8,10 +8,11 @@ import { button } from './support/planner';
 import { savedTrips } from './support/saving';
 
 const EMAIL = 'annemarie.van.den.heuvel-jansen@spoorwegen.example';
+const VIEWPORT = { width: 320, height: 900 };
 
 test.use({
   locale: 'nl-NL',
-  viewport: { width: 320, height: 900 },
+  viewport: VIEWPORT,
   serverOptions: {
     now: at('07:50'),
     timetable: new GtfsFeed()
@@ -69,9 +70,12 @@ test('in Dutch on a 320-point screen, no time or platform is cut, even at 200% t
     ['on-the-way', '/', button(page, /^Onderweg naar .*Als je hem mist/)],
     ['way-out', `/saved-trip/${broken}`, button(page, 'Bewaar deze reis')],
   ]) {
+    await page.setViewportSize(VIEWPORT);
     await app.open(path);
     await ready.waitFor();
     await app.look(`${name}-narrow`);
+    // A browser reports no text scale, so a still narrower window calls up the layout for large text.
+    await page.setViewportSize({ ...VIEWPORT, width: 296 });
     await doubleText(page);
     expect(await cutFigures(page)).toEqual([]);
     await app.look(`${name}-large-text`);

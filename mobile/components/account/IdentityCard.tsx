@@ -5,6 +5,7 @@ import { useOffer } from '../../lib/account/use-offer';
 import { addressOf } from '../../lib/account/use-sign-in';
 import { openSignIn } from '../../lib/saved/links';
 import { space } from '../../lib/theme';
+import { useNetwork } from '../../lib/use-network';
 import { Button, Card, RingedIcon, Text } from '../ui';
 
 /** Who is signed in, or else why to sign in. */
@@ -12,6 +13,7 @@ export function IdentityCard() {
   const { t } = useTranslation();
   const { user, lapsedUser } = useAccount();
   const offer = useOffer();
+  const network = useNetwork().data;
 
   if (user) {
     return (
@@ -29,6 +31,7 @@ export function IdentityCard() {
     );
   }
 
+  if (!network) return null;
   const reason = lapsedUser ? 'lapsed' : offer.alerts ? 'forAlerts' : 'forSync';
   const pitch = offer.signIn ? reason : 'none';
   return (

@@ -1,5 +1,4 @@
 import { localDay } from '@perron/domain/time';
-import { isWatched } from '@perron/domain/watching';
 import { View } from 'react-native';
 import { sentence } from '../../lib/format/formatter';
 import { useJourneyWords } from '../../lib/journey/journey-words';
@@ -7,7 +6,7 @@ import { guidance } from '../../lib/on-the-way/guidance';
 import { useOnline } from '../../lib/query/online';
 import type { DeviceTrip } from '../../lib/saved/device-trip';
 import { openSavedTrip } from '../../lib/saved/links';
-import { arrangeTrips } from '../../lib/saved/trip-list';
+import { tripOnTheWay } from '../../lib/saved/trip-list';
 import { tripStatus } from '../../lib/saved/trip-words';
 import { tripZone, useSavedTrips } from '../../lib/saved/use-saved-trips';
 import { useTripUpdates } from '../../lib/saved/use-trip-updates';
@@ -21,8 +20,7 @@ import { StopLine } from '../way-out/StopLine';
 /** The next thing to do, while a saved trip is near or under way. */
 export function OnTheWayCard() {
   const nowMs = useNow();
-  const { coming } = arrangeTrips(useSavedTrips().trips, nowMs);
-  const trip = coming.find(({ journey }) => isWatched(journey, nowMs));
+  const trip = tripOnTheWay(useSavedTrips().trips, nowMs);
   return trip ? <NextThing trip={trip} nowMs={nowMs} /> : null;
 }
 

@@ -1,6 +1,7 @@
 import type { Disruption } from '@perron/domain/disruption';
 import type { Journey } from '@perron/domain/journey';
 import { ridesOf } from '@perron/domain/journey-state';
+import { SEVERITY_LOOKS, severityOf, worstOf } from '../../lib/disruptions/severity';
 import type { JourneyWords } from '../../lib/journey/journey-words';
 import { startOf } from '../../lib/journey/stops';
 import type { Tone } from '../../lib/theme';
@@ -39,14 +40,10 @@ export function remarksOn(journey: Journey, disruptions: Disruption[], words: Jo
       remarks.push({ ...CHANGE_LOOKS[change.state], text: words.change(change, ride) });
   });
 
-  const worst = disruptions.find(({ mayNotRun }) => mayNotRun) ?? disruptions[0];
+  const worst = worstOf(disruptions);
   if (worst) {
-    const tone = worst.kind === 'planned_work' && !worst.mayNotRun ? 'late' : 'critical';
-    remarks.push({
-      tone,
-      icon: 'alert-outline',
-      text: t(`results.${worst.mayNotRun ? 'mayNotRun' : worst.kind}`),
-    });
+    const severity = severityOf(worst);
+    remarks.push({ ...SEVERITY_LOOKS[severity], text: t(`results.${severity}`) });
   }
   if (journey.status === 'alternative')
     remarks.push({ tone: 'neutral', icon: 'directions-fork', text: t('results.alternative') });

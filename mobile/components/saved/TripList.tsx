@@ -32,8 +32,8 @@ export function TripList({ coming, past, nowMs, onRefresh, children }: Props) {
     <>
       <FlatList
         data={trips}
-        // A screenful first, so that 50 trips open as quickly as 4.
-        initialNumToRender={4}
+        // A screenful first, so that 50 trips open as quickly as 3.
+        initialNumToRender={3}
         maxToRenderPerBatch={4}
         windowSize={5}
         refreshControl={usePullToRefresh(onRefresh)}

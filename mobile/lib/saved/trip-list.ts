@@ -1,7 +1,9 @@
+import { isBroken } from '@perron/domain/journey-state';
 import { LIMITS } from '@perron/domain/limits';
+import { isSamePlace } from '@perron/domain/place';
 import { isRepeating } from '@perron/domain/repeats';
 import { toMs } from '@perron/domain/time';
-import { hasArrived, isExpired } from '@perron/domain/watching';
+import { hasArrived, isExpired, isWatched } from '@perron/domain/watching';
 import { isAnothers, type DeviceTrip } from './device-trip';
 
 const byDeparture = (a: DeviceTrip, b: DeviceTrip) =>
@@ -18,6 +20,15 @@ export function arrangeTrips(trips: DeviceTrip[], nowMs: number) {
     past: past.filter((trip) => !surplus.includes(trip)),
     surplus,
   };
+}
+
+/** The first trip that is near or under way, unless it has failed and another one goes to the same place. */
+export function tripOnTheWay(trips: DeviceTrip[], nowMs: number): DeviceTrip | undefined {
+  const near = trips.filter(({ journey }) => isWatched(journey, nowMs)).sort(byDeparture);
+  const [first] = near;
+  const getsThere = (trip: DeviceTrip) =>
+    first && isSamePlace(trip.query.to, first.query.to) && !isBroken(trip.journey);
+  return near.find(getsThere) ?? first;
 }
 
 export const isAtLimit = (trips: DeviceTrip[], userId: string | undefined, nowMs: number) =>

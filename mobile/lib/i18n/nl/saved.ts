@@ -58,7 +58,7 @@ export default {
     anothers: 'Bewaard met een ander account',
     retry: 'Synchroniseer opnieuw voor meldingen',
   },
-  settings: { title: 'Reisinstellingen', of: 'Reisinstellingen: {{route}}' },
+  settings: { title: 'Instellingen', of: 'Reisinstellingen: {{route}}' },
   repeat: {
     label: 'Herhalen',
     hint: 'Dezelfde treinen op de dagen die je kiest',

@@ -1,9 +1,15 @@
-import { changingJourney, journeyOf, lateJourney, ride } from '@perron/dev-mobile/backend/sample-journeys';
+import {
+  changingJourney,
+  journeyOf,
+  lateJourney,
+  ride,
+  SAMPLE_QUERY,
+} from '@perron/dev-mobile/backend/sample-journeys';
 import { at, NETWORK, SAMPLE_DAY, STATIONS } from '@perron/dev-mobile/backend/sample-network';
 import { movedToDay } from '@perron/domain/moved-journey';
 import { shiftDay } from '@perron/domain/time';
 import { i18n } from '../../i18n';
-import { arrangeTrips, isAtLimit } from '../trip-list';
+import { arrangeTrips, isAtLimit, tripOnTheWay } from '../trip-list';
 import { tripStatus } from '../trip-words';
 
 const NOON = Date.parse(at('12:00'));
@@ -30,6 +36,15 @@ test("neither expired trips nor another account's count towards the 50, and a re
   const trips = range(1, 49).map((days) => inDays(days));
   expect(isAtLimit([...trips, inDays(-1), inDays(1, { userId: 'bo' })], 'ada', NOON)).toBe(false);
   expect(isAtLimit([...trips, inDays(-9, { repeatDays: [0] })], 'ada', NOON)).toBe(true);
+});
+
+test('on the way, a cancelled trip yields only to another that goes to the same place', () => {
+  const failed = { query: SAMPLE_QUERY, journey: { ...lateJourney(), status: 'cancelled' } };
+  const next = { query: SAMPLE_QUERY, journey: changingJourney() };
+  const elsewhere = { ...next, query: { ...SAMPLE_QUERY, to: SAMPLE_QUERY.from } };
+  expect(tripOnTheWay([next, failed], Date.parse(at('07:55')))).toBe(next);
+  expect(tripOnTheWay([elsewhere, failed], Date.parse(at('07:55')))).toBe(failed);
+  expect(tripOnTheWay([next, failed], Date.parse(at('05:59')))).toBeUndefined();
 });
 
 const catchingUp = journeyOf([
