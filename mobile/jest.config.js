@@ -26,4 +26,5 @@ module.exports = {
     '!**/__tests__/**',
   ],
   coverageReporters: ['text-summary'],
+  coverageThreshold: { global: { statements: 80, branches: 75, functions: 75, lines: 80 } },
 };

@@ -103,6 +103,8 @@ test('plans the return with the same options', async () => {
     dateTime: at('11:00'),
     options: { bike: true },
   });
+  await press('Back');
+  expect(button(BOARDING)).toBeOnTheScreen();
 });
 
 test('shares as text', async () => {

@@ -54,6 +54,14 @@ test('a recent search survives a restart, and plans from the new now', async () 
   expect(asked(app).map(({ dateTime }) => dateTime)).toEqual([at('07:55'), at('18:00')]);
 });
 
+test('a double tap on Plan opens Results once', async () => {
+  const app = await renderFilledIn();
+  const { onClick } = button('Plan').props;
+  for (const tap of [{}, {}]) act(() => onClick(tap));
+  await press('Back');
+  expect(app.pathname()).toBe('/');
+});
+
 test('clearing recent searches can be undone', async () => {
   await renderFilledIn();
   await press('Plan');

@@ -11,7 +11,7 @@ import { useRouteTitle } from '../../lib/planner/use-route-title';
 import { useStations } from '../../lib/stations/use-stations';
 import { space } from '../../lib/theme';
 import { useNow } from '../../lib/use-now';
-import { Card, Screen, Spoken, ZoneNotice } from '../ui';
+import { Card, RefreshButton, Screen, Spoken, ZoneNotice } from '../ui';
 import { CancellationNotice } from './CancellationNotice';
 import { FarWalkNotices } from './FarWalkNotices';
 import { JourneyLegs } from './JourneyLegs';
@@ -25,7 +25,7 @@ interface Props extends PlannedJourney, PropsWithChildren {
   notices?: ReactNode;
   /** The main button, beside Share. */
   action?: ReactNode;
-  onRefresh?(): Promise<unknown>;
+  onRefresh(): Promise<{ isSuccess: boolean }>;
 }
 
 /** Journey detail, for a planned journey and a saved one alike. */
@@ -41,6 +41,7 @@ export function JourneyScreen({ query, journey, disruptions, notices, action, on
       title={title}
       subtitle={`${words.format.day(words.day(journey), zoneOf(query.from.stationId))} · ${subtitle}`}
       onRefresh={onRefresh}
+      actions={<RefreshButton query={{ refetch: onRefresh }} />}
       footer={
         <View style={styles.buttons}>
           <View style={styles.main}>{action}</View>

@@ -14,7 +14,7 @@ import { JourneySkeleton } from '../journey/JourneySkeleton';
 import { OptionsChip } from '../planner/OptionsChip';
 import { OptionsSheet } from '../planner/OptionsSheet';
 import { WhenSheet } from '../planner/WhenSheet';
-import { Chip, ChipRow, Loaded, Screen } from '../ui';
+import { Chip, ChipRow, Loaded, RefreshButton, Screen } from '../ui';
 import { NoJourneys } from './NoJourneys';
 import { ResultList } from './ResultList';
 
@@ -47,6 +47,7 @@ export function ResultsScreen({ query }: { query: JourneyQuery }) {
     <Screen
       {...useRouteTitle(query)}
       onRefresh={results.refetch}
+      actions={<RefreshButton query={results} />}
       header={
         <ChipRow scroll>
           <Chip

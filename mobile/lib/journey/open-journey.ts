@@ -31,7 +31,7 @@ export function useOpenJourney() {
     (known: OpenJourney) => {
       const params = journeyParams(known);
       client.setQueryData(journeyKey(params), known);
-      router.push({ pathname: '/journey', params });
+      router.navigate({ pathname: '/journey', params });
     },
     [client],
   );
