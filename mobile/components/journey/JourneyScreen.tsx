@@ -11,7 +11,7 @@ import { useRouteTitle } from '../../lib/planner/use-route-title';
 import { useStations } from '../../lib/stations/use-stations';
 import { space } from '../../lib/theme';
 import { useNow } from '../../lib/use-now';
-import { Card, RefreshButton, Screen, Spoken, ZoneNotice } from '../ui';
+import { Card, Screen, Spoken, ZoneNotice } from '../ui';
 import { CancellationNotice } from './CancellationNotice';
 import { FarWalkNotices } from './FarWalkNotices';
 import { JourneyLegs } from './JourneyLegs';
@@ -25,11 +25,22 @@ interface Props extends PlannedJourney, PropsWithChildren {
   notices?: ReactNode;
   /** The main button, beside Share. */
   action?: ReactNode;
-  onRefresh(): Promise<{ isSuccess: boolean }>;
+  onRefresh?(): Promise<unknown>;
+  /** Beside the title. */
+  refreshButton?: ReactNode;
 }
 
 /** Journey detail, for a planned journey and a saved one alike. */
-export function JourneyScreen({ query, journey, disruptions, notices, action, onRefresh, children }: Props) {
+export function JourneyScreen({
+  query,
+  journey,
+  disruptions,
+  notices,
+  action,
+  onRefresh,
+  refreshButton,
+  children,
+}: Props) {
   const words = useJourneyWords();
   const { zoneOf } = useStations();
   const { title, subtitle } = useRouteTitle(query);
@@ -41,7 +52,7 @@ export function JourneyScreen({ query, journey, disruptions, notices, action, on
       title={title}
       subtitle={`${words.format.day(words.day(journey), zoneOf(query.from.stationId))} · ${subtitle}`}
       onRefresh={onRefresh}
-      actions={<RefreshButton query={{ refetch: onRefresh }} />}
+      actions={refreshButton}
       footer={
         <View style={styles.buttons}>
           <View style={styles.main}>{action}</View>

@@ -8,7 +8,7 @@ import type { Params } from '../../lib/planner/query-params';
 import { useRouteTitle } from '../../lib/planner/use-route-title';
 import { useServices } from '../../lib/services';
 import { SaveTripButton } from '../saved/SaveTripButton';
-import { BlankState, FreshnessNotice, Loaded, Screen } from '../ui';
+import { BlankState, FreshnessNotice, Loaded, RefreshButton, Screen } from '../ui';
 import { WayOut } from '../way-out/WayOut';
 import { JourneyScreen } from './JourneyScreen';
 import { JourneySkeleton } from './JourneySkeleton';
@@ -25,6 +25,7 @@ export function LinkedJourney({ query, params }: { query: JourneyQuery; params: 
       <JourneyScreen
         {...open}
         onRefresh={linked.refetch}
+        refreshButton={<RefreshButton query={linked} />}
         notices={
           <>
             <FreshnessNotice query={linked} updatedAt={open.journey.fetchedAt} live={live} />

@@ -9,7 +9,7 @@ import { useStore } from '../storage/use-store';
 export const USUAL_PLACES = ['home', 'work'] as const;
 export type UsualPlace = (typeof USUAL_PLACES)[number];
 
-export interface Favourite {
+interface Favourite {
   kind: UsualPlace | 'station';
   place: Place;
 }
