@@ -1,5 +1,4 @@
 import { isRepeating } from '@perron/domain/repeats';
-import type { Told } from '@perron/domain/trip-news';
 import { isAmong } from '../db/bulk';
 import type { Context } from '../feature';
 import { groupBy } from '../gtfs/columns';
@@ -12,7 +11,8 @@ import { judge, observe, type Check, type Verdict } from './check';
 import { composePushes } from './compose';
 import { journeysOf, type DueTrip } from './due-trips';
 import { inTurns } from './in-turns';
-import { recordIdOf, recordVerdicts } from './record';
+import { recordIdOf, recordsOf } from './push-records';
+import { recordVerdicts } from './record-verdicts';
 
 /** Each distinct journey is read and brought up to date once, however many have saved it. */
 async function judgeAll({ db, log }: Context, check: Check, trips: DueTrip[]): Promise<Verdict[]> {
@@ -21,16 +21,19 @@ async function judgeAll({ db, log }: Context, check: Check, trips: DueTrip[]): P
     db,
     [...companies.values()].map(([first]) => first),
   );
+  const records = await recordsOf(
+    db,
+    trips.map(({ userId }) => userId),
+  );
 
   const verdicts: Verdict[] = [];
-  const justTold = new Map<string, Told>();
   await inTurns(companies.values(), log, (company) => {
     const journey = saved.get(company[0].ref)?.journey;
     if (!journey) return;
     const observation = observe(check, outlineOf(journey));
     for (const trip of company) {
-      const verdict = judge(check, observation, trip, justTold.get(recordIdOf(trip)) ?? trip.told ?? {});
-      if (verdict.told) justTold.set(recordIdOf(trip), verdict.told);
+      const verdict = judge(check, observation, trip, records.get(recordIdOf(trip)) ?? {});
+      if (verdict.told) records.set(recordIdOf(trip), verdict.told);
       verdicts.push(verdict);
     }
   });

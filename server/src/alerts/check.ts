@@ -62,11 +62,15 @@ export function observe(check: Check, outline: Journey) {
 }
 
 /** Before its watch, a trip is looked at after each import, and through the evening before. */
-function beforeWatch({ nowMs, roundMs, snapshot }: Check, { sighting }: Observation, trip: DueTrip) {
+function beforeWatch(
+  { nowMs, roundMs, snapshot }: Check,
+  { sighting }: Observation,
+  trip: DueTrip,
+  told: Told,
+) {
   const { fromMs, untilMs } = eveningBefore(trip.day, sighting.timeZone);
   const isEvening = nowMs >= fromMs && nowMs < untilMs;
-  const isChanged =
-    trip.planVersion !== snapshot.plan.version && sighting.mark !== (trip.told?.timetable ?? '');
+  const isChanged = trip.planVersion !== snapshot.plan.version && sighting.mark !== (told.timetable ?? '');
   const mayPushMs = isChanged ? nextDaytimeMs(nowMs, sighting.timeZone) : nowMs;
   const looks = [mayPushMs, isEvening ? nowMs + Math.ceil(ROUNDS_PER_EVENING_LOOK * roundMs) : fromMs];
   return {
@@ -84,7 +88,7 @@ export function judge(check: Check, observation: Observation, trip: DueTrip, tol
   const { nowMs } = check;
   const arrivalMs = observation.updateArrival(trip.arrivalMs - trip.walkAfterMs) + trip.walkAfterMs;
   const watchFromMs = observation.watchedFromMs - trip.walkBeforeMs;
-  const early = nowMs < watchFromMs ? beforeWatch(check, observation, trip) : undefined;
+  const early = nowMs < watchFromMs ? beforeWatch(check, observation, trip, toldBefore) : undefined;
   // Once off the last train, there is nothing left to tell.
   const listens = check.canPush && trip.notify && trip.accountNotify && nowMs < arrivalMs - trip.walkAfterMs;
   const watched = listens && !early;

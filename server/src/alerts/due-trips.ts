@@ -3,7 +3,6 @@ import { users } from '../accounts/tables';
 import { isAmong } from '../db/bulk';
 import type { Database } from '../db/database';
 import { savedJourneys, savedTrips, type TripRow } from '../saved-trips/tables';
-import { pushRecords } from './tables';
 
 const BATCH_SIZE = 500;
 
@@ -20,14 +19,9 @@ export function dueTrips(db: Database, nowMs: number, last: TripRow | undefined,
       ...getTableColumns(savedTrips),
       accountNotify: users.notify,
       eveningBefore: users.eveningBefore,
-      told: pushRecords.told,
     })
     .from(savedTrips)
     .innerJoin(users, eq(users.id, savedTrips.userId))
-    .leftJoin(
-      pushRecords,
-      and(eq(pushRecords.userId, savedTrips.userId), eq(pushRecords.recordKey, savedTrips.recordKey)),
-    )
     .where(and(isNotNull(dueAtMs), or(lte(dueAtMs, nowMs), isUnmatched), isNext))
     .orderBy(dueAtMs, outlineKey, ref)
     .limit(BATCH_SIZE);

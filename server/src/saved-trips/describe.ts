@@ -1,8 +1,7 @@
 import type { JourneyQuery } from '@perron/domain/journey-query';
 import type { SavedTrip } from '@perron/domain/saved-trip';
 import { clockTime, daysBetween, localDay, localMoment, shiftDay, toInstant } from '@perron/domain/time';
-import { eq } from 'drizzle-orm';
-import { pushRecords } from '../alerts/tables';
+import { recordIdOf, recordsOf } from '../alerts/push-records';
 import type { Context } from '../feature';
 import { refreshJourney } from '../journeys/refresh';
 import type { Timetable } from '../timetable/timetable';
@@ -27,8 +26,7 @@ function queryOfTheDay(plan: Timetable, { query, original, day }: Trip): Journey
 
 /** One account's trips as the API gives them, each journey up to date. */
 export async function describeTrips({ db, snapshots, clock }: Context, userId: string, trips: Trip[]) {
-  const records = await db.select().from(pushRecords).where(eq(pushRecords.userId, userId));
-  const pushedDelays = new Map(records.map(({ recordKey, told }) => [recordKey, told.delayMin]));
+  const records = await recordsOf(db, [userId]);
   const [snapshot, nowMs] = [snapshots.current(), clock.now()];
   return trips.map((trip): SavedTrip => ({
     id: trip.id,
@@ -38,7 +36,7 @@ export async function describeTrips({ db, snapshots, clock }: Context, userId: s
     notify: trip.notify,
     thresholdMin: trip.thresholdMin,
     ...trip.repetition,
-    lastNotifiedDelayMin: pushedDelays.get(trip.recordKey) ?? 0,
+    lastNotifiedDelayMin: records.get(recordIdOf(trip))?.delayMin ?? 0,
     createdAt: toInstant(trip.createdAtMs),
     syncState: 'synced',
     expired: hasExpired(trip, nowMs),

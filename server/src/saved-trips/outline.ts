@@ -1,5 +1,6 @@
 import { isRide, type Journey, type Leg, type Ride, type Walk } from '@perron/domain/journey';
 import { outerLegs, ridesOf } from '@perron/domain/journey-state';
+import { usualTimes } from '@perron/domain/moved-journey';
 import { toMs } from '@perron/domain/time';
 import { digest } from '../limits/digest';
 
@@ -46,18 +47,13 @@ export function outlineOf(journey: Journey): Journey {
 export function keysOf(journey: Journey) {
   const outline = outlineOf(journey);
   const trains = ridesOf(journey).flatMap((ride) => {
-    const change = ride.timetableChange;
-    const departureMs = toMs(change?.kind === 'retimed' ? change.formerDep : ride.plannedDep);
-    return [
-      ride.routeName,
-      ride.fromPlace.stationId ?? '',
-      ride.toPlace.stationId ?? '',
-      String(departureMs),
-    ];
+    const { plannedDep, plannedArr } = usualTimes(ride);
+    const { routeName, fromPlace, toPlace } = ride;
+    return [routeName, fromPlace.stationId, toPlace.stationId, toMs(plannedDep), toMs(plannedArr)];
   });
   return {
     outlineKey: digest(JSON.stringify(outline)),
-    recordKey: digest(...trains),
+    recordKey: digest(JSON.stringify(trains)),
     walkBeforeMs: toMs(outline.plannedDeparture) - toMs(journey.plannedDeparture),
     walkAfterMs: toMs(journey.plannedArrival) - toMs(outline.plannedArrival),
   };

@@ -2,13 +2,11 @@ import { sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { isAmong, rowsOf, updateEach } from '../db/bulk';
 import type { Database, Transaction } from '../db/database';
-import { savedTrips, type TripRow } from '../saved-trips/tables';
+import { savedTrips } from '../saved-trips/tables';
 import type { Verdict } from './check';
 import { queuePushes, type Outgoing } from './delivery';
+import { recordIdOf } from './push-records';
 import { pushRecords } from './tables';
-
-/** Two trips of one account on the same journey share a record. */
-export const recordIdOf = ({ userId, recordKey }: TripRow) => userId + recordKey;
 
 /** A trip that was changed, deleted or checked by another process since it was read waits for the next round. */
 async function lockUnchanged(tx: Transaction, verdicts: Verdict[]): Promise<Verdict[]> {
