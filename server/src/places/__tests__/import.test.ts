@@ -104,6 +104,7 @@ describe('a CSV as people save it', () => {
       'with a byte-order mark and CRLF': `\ufeff${HEADER}\r\n${ROW}\r\n`,
       'with CR alone and no last line end': `${HEADER}\r${ROW}`,
       'with semicolons and decimal commas': CLEAN.replaceAll(',', ';').replaceAll('.', ','),
+      'with a postcode written as an amount': CLEAN.replace('64293', '"64,293.00"'),
       'with tabs': CLEAN.replaceAll(',', '\t'),
       'with every value quoted': CLEAN.replace(/[^,\n]+/g, '"$&"'),
       padded: CLEAN.replaceAll(',', ' ,\u00a0'),

@@ -39,9 +39,12 @@ function degrees(text: string, most: number): number | undefined {
   return Math.abs(value) <= most ? value : undefined;
 }
 
-/** Registers write 0 or 99999 for a place without numbers, and data frames write 12 as 12.0. */
-function houseNumber(text: string, suffix: string): string {
-  const number = text.replace(/[.,]0+$/, '');
+/** Spreadsheets and data frames take a postcode or a house number for an amount: 64,293 or 21.0. */
+const code = (text: string) =>
+  /[.,]/.test(text) ? text.replace(/^(\d{1,3})[.,](\d{3})\b/, '$1$2').replace(/[.,]0+$/, '') : text;
+
+/** Registers write 0 or 99999 for a place without numbers. */
+function houseNumber(number: string, suffix: string): string {
   if (number === '' || number === '0' || number === '99999') return '';
   return suffix ? `${number} ${suffix}` : number;
 }
@@ -54,8 +57,16 @@ function readRow(row: Row<Column>): Spot | string {
   if (!name) return 'no street';
   if (lat === undefined || lon === undefined || (lat === 0 && lon === 0))
     return 'no latitude and longitude in degrees';
-  const number = houseNumber(tidy(row.number), tidy(row.suffix));
-  return { type: 'address', name, number, postcode: tidy(row.postcode), town: tidy(row.city), lat, lon };
+  const number = houseNumber(code(tidy(row.number)), tidy(row.suffix));
+  return {
+    type: 'address',
+    name,
+    number,
+    postcode: code(tidy(row.postcode)),
+    town: tidy(row.city),
+    lat,
+    lon,
+  };
 }
 
 /** Reads addresses as OpenAddresses and the French register publish them, also after a spreadsheet has had them. */
