@@ -7,53 +7,74 @@ export interface Step extends Flat {
   segment: number;
 }
 
-export interface StreetWay {
-  /** From door to door; Infinity if it is over the limit. */
+interface StreetWay {
+  /** From door to door; Infinity if the search did not get there. */
   lengthM: number;
   steps(): Step[];
 }
 
 export const between = (a: Flat, b: Flat) => Math.hypot(a.x - b.x, a.y - b.y);
 
-/** Dijkstra's search from the start, once, which then gives the shortest way to any end. */
-export function shortestWays(map: StreetMap, start: Snap, limitM: number): (end: Snap) => StreetWay {
+/** Dijkstra's search. Only junctions go into the queue: most nodes are mere bends, and are walked through. */
+function search(map: StreetMap, start: Snap, limitM: number) {
   const { node, firstEnd, nextEnd, lengthM } = map;
-  const at = (node: number) => ({ x: map.x[node], y: map.y[node] });
-  const nodesOf = ({ segment }: Snap) => [node[segment * 2], node[segment * 2 + 1]];
   const reachedM = new Float64Array(firstEnd.length).fill(Infinity);
   /** The end by which the walk left the node before. */
   const cameBy = new Int32Array(firstEnd.length).fill(-1);
   const queue = new FlatQueue();
+  let metLimit = false;
 
-  for (const first of nodesOf(start)) {
-    reachedM[first] = start.offStreetM + between(start, at(first));
+  for (const first of map.nodesOf(start.segment)) {
+    reachedM[first] = start.offStreetM + between(start, map.at(first));
     queue.push(first, reachedM[first]);
   }
   for (let from = queue.pop(); from !== undefined; from = queue.pop()) {
-    for (let end = firstEnd[from]; end >= 0; end = nextEnd[end]) {
-      const to = node[end ^ 1];
-      const soFarM = reachedM[from] + lengthM[end >> 1];
-      if (soFarM >= reachedM[to] || soFarM > limitM) continue;
-      reachedM[to] = soFarM;
-      cameBy[to] = end;
-      queue.push(to, soFarM);
+    for (let turning = firstEnd[from]; turning >= 0; turning = nextEnd[turning]) {
+      for (let end = turning, soFarM = reachedM[from]; end >= 0;) {
+        const to = node[end ^ 1];
+        soFarM += lengthM[end >> 1];
+        if (soFarM >= reachedM[to]) break;
+        metLimit ||= soFarM > limitM;
+        if (soFarM > limitM) break;
+        reachedM[to] = soFarM;
+        cameBy[to] = end;
+        end = map.onlyWayOn(end ^ 1);
+        if (end < 0) queue.push(to, soFarM);
+      }
     }
   }
+  return { reachedM, cameBy, metLimit };
+}
+
+/** Searches from the start once, and then knows the shortest way to any end. */
+export function shortestWays(map: StreetMap, start: Snap, limitM: number) {
+  const { reachedM, cameBy, metLimit } = search(map, start, limitM);
+  const isReached = (node: number) => reachedM[node] < Infinity;
+  const goesOn = metLimit || [...map.exits].some(isReached);
 
   function stepsTo(last: number): Step[] {
     const steps = [];
-    for (; cameBy[last] >= 0; last = node[cameBy[last]])
-      steps.push({ ...at(last), segment: cameBy[last] >> 1 });
-    return [{ ...at(last), segment: start.segment }, ...steps.reverse()];
+    for (; cameBy[last] >= 0; last = map.node[cameBy[last]])
+      steps.push({ ...map.at(last), segment: cameBy[last] >> 1 });
+    return [{ ...map.at(last), segment: start.segment }, ...steps.reverse()];
   }
 
-  return (end) => {
-    if (nodesOf(end).every((own) => nodesOf(start).includes(own))) {
-      return { lengthM: start.offStreetM + between(start, end) + end.offStreetM, steps: () => [start, end] };
-    }
-    const via = (last: number) => reachedM[last] + between(at(last), end) + end.offStreetM;
-    const [one, other] = nodesOf(end);
-    const last = via(one) <= via(other) ? one : other;
-    return { lengthM: via(last), steps: () => [start, ...stepsTo(last), end] };
+  return {
+    to(end: Snap): StreetWay {
+      const [one, other] = map.nodesOf(end.segment);
+      if (map.nodesOf(start.segment).every((node) => node === one || node === other)) {
+        return {
+          lengthM: start.offStreetM + between(start, end) + end.offStreetM,
+          steps: () => [start, end],
+        };
+      }
+      const via = (last: number) => reachedM[last] + between(map.at(last), end) + end.offStreetM;
+      const last = via(one) <= via(other) ? one : other;
+      return { lengthM: via(last), steps: () => [start, ...stepsTo(last), end] };
+    },
+
+    /** Whether the streets at either end stop short. The two banks of a river do not: they meet too far away. */
+    hasGapBefore: (end: Snap) =>
+      map.spread(end.segment, (node) => isReached(node) || (goesOn && map.exits.has(node))) !== undefined,
   };
 }

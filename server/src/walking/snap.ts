@@ -10,67 +10,51 @@ export const SNAP_REACH_M = SNAP_M + LONGEST_SEGMENT_M / 2;
 /** Less street than this, leading nowhere, is a platform or a courtyard that the map forgot to join up. */
 const FRAGMENT_M = 2000;
 
-/** Streets that are joined to one another. */
-interface Network {
-  lengthM: number;
-  /** It goes on beyond the tiles at hand. */
-  open: boolean;
-}
-
 /** Where a walk steps onto a street, or off it. */
 export interface Snap extends Flat {
   segment: number;
   offStreetM: number;
-  network: Network;
 }
 
-export const isFragment = ({ network }: Snap) => !network.open && network.lengthM < FRAGMENT_M;
-
-function networkFinder({ node, firstEnd, nextEnd, lengthM, exits }: StreetMap): (start: number) => Network {
-  const networks: Network[] = [];
-  const networkOf = new Int32Array(firstEnd.length).fill(-1);
-  return (start) => {
-    if (networkOf[start] >= 0) return networks[networkOf[start]];
-    const id = (networkOf[start] = networks.length);
-    let bothWaysM = 0;
-    const waiting = [start];
-    for (let from = waiting.pop(); from !== undefined; from = waiting.pop()) {
-      for (let end = firstEnd[from]; end >= 0; end = nextEnd[end]) {
-        const to = node[end ^ 1];
-        bothWaysM += lengthM[end >> 1];
-        if (networkOf[to] < 0) waiting.push(to);
-        networkOf[to] = id;
+function nearestSnap(map: StreetMap, point: Point, passedOver: Set<number>): Snap | undefined {
+  const { x, y, node, lengthM } = map;
+  const door = map.flat(point);
+  let best: Snap | undefined;
+  let leastM = SNAP_M;
+  for (const cell of BLOCKS.within(SNAP_REACH_M, point)) {
+    const [first, end] = map.segmentsIn(cell);
+    for (let segment = first; segment < end; segment++) {
+      const from = node[segment * 2];
+      if (Math.abs(door.y - y[from]) > leastM + lengthM[segment]) continue;
+      const east = x[node[segment * 2 + 1]] - x[from];
+      const north = y[node[segment * 2 + 1]] - y[from];
+      const along = ((door.x - x[from]) * east + (door.y - y[from]) * north) / (east * east + north * north);
+      const share = Math.max(0, Math.min(1, along));
+      const offEast = x[from] + share * east - door.x;
+      const offNorth = y[from] + share * north - door.y;
+      const offStreetM = Math.sqrt(offEast * offEast + offNorth * offNorth);
+      if (offStreetM < leastM && !passedOver.has(from)) {
+        best = { x: door.x + offEast, y: door.y + offNorth, segment, offStreetM };
+        leastM = offStreetM;
       }
     }
-    return (networks[id] = { lengthM: bothWaysM / 2, open: exits.some((exit) => networkOf[exit] === id) });
-  };
+  }
+  return best;
 }
 
-/** For a point, it finds the nearest spot on each network in reach, nearest first. */
-export function snapper(map: StreetMap): (point: Point) => Snap[] {
-  const networkAt = networkFinder(map);
-  return (point) => {
-    const door = map.flat(point);
-    const snaps = new Map<Network, Snap>();
-    for (const cell of BLOCKS.within(SNAP_REACH_M, point)) {
-      const [first, end] = map.segmentsIn(cell);
-      for (let segment = first; segment < end; segment++) {
-        const from = map.node[segment * 2];
-        const to = map.node[segment * 2 + 1];
-        const east = map.x[to] - map.x[from];
-        const north = map.y[to] - map.y[from];
-        const along =
-          ((door.x - map.x[from]) * east + (door.y - map.y[from]) * north) / (east * east + north * north);
-        const share = Math.max(0, Math.min(1, along));
-        const x = map.x[from] + share * east;
-        const y = map.y[from] + share * north;
-        const offStreetM = Math.sqrt((x - door.x) ** 2 + (y - door.y) ** 2);
-        if (offStreetM > SNAP_M) continue;
-        const network = networkAt(from);
-        if (offStreetM < (snaps.get(network)?.offStreetM ?? Infinity))
-          snaps.set(network, { x, y, segment, offStreetM, network });
-      }
-    }
-    return [...snaps.values()].sort((a, b) => a.offStreetM - b.offStreetM);
-  };
+/** The nearest spot on a street that leads somewhere, or that `suits` all the same; else on the longest fragment. */
+export function snap(map: StreetMap, point: Point, suits?: (snap: Snap) => boolean): Snap | undefined {
+  const passedOver = new Set<number>();
+  let longest: { snap?: Snap; lengthM: number } = { lengthM: 0 };
+  for (let snap; (snap = nearestSnap(map, point, passedOver));) {
+    if (suits?.(snap)) return snap;
+    const fragment = map.spread(
+      snap.segment,
+      (node, lengthM) => lengthM >= FRAGMENT_M || map.exits.has(node),
+    );
+    if (!fragment) return snap;
+    for (const node of fragment.nodes) passedOver.add(node);
+    if (fragment.lengthM > longest.lengthM) longest = { snap, lengthM: fragment.lengthM };
+  }
+  return longest.snap;
 }

@@ -18,17 +18,17 @@ interface Part {
 
 /** Some tiles joined into one flat graph. Segment `s` has the two ends `2s` and `2s + 1`. */
 export class StreetMap {
-  readonly x: Float64Array;
-  readonly y: Float64Array;
+  readonly x: Float32Array;
+  readonly y: Float32Array;
   /** By end. */
   readonly node: Int32Array;
   /** The ends at a node form a list: `firstEnd[node]`, then `nextEnd[end]`, until -1. */
   readonly firstEnd: Int32Array;
   readonly nextEnd: Int32Array;
-  readonly lengthM: Float64Array;
+  readonly lengthM: Float32Array;
   /** The nodes at which a street goes on into a tile that is not part of this map. */
-  readonly exits: number[] = [];
-  segmentCount = 0;
+  readonly exits = new Set<number>();
+  #segmentCount = 0;
   readonly #nameIndex: Int32Array;
   readonly #parts = new Map<number, Part>();
   readonly #degreeM: { north: number; east: number };
@@ -51,12 +51,12 @@ export class StreetMap {
       segments += tile.segments.length / 3;
     }
     this.#degreeM = degreeM(centre.lat);
-    this.x = new Float64Array(nodes);
-    this.y = new Float64Array(nodes);
+    this.x = new Float32Array(nodes);
+    this.y = new Float32Array(nodes);
     this.firstEnd = new Int32Array(nodes).fill(-1);
     this.node = new Int32Array(segments * 2);
     this.nextEnd = new Int32Array(segments * 2);
-    this.lengthM = new Float64Array(segments);
+    this.lengthM = new Float32Array(segments);
     this.#nameIndex = new Int32Array(segments);
     for (const part of this.#parts.values()) this.#addSegments(part, this.#addNodes(part), stepFree);
   }
@@ -70,6 +70,36 @@ export class StreetMap {
 
   point({ x, y }: Flat): Point {
     return { lat: this.centre.lat + y / this.#degreeM.north, lon: this.centre.lon + x / this.#degreeM.east };
+  }
+
+  at(node: number): Flat {
+    return { x: this.x[node], y: this.y[node] };
+  }
+
+  nodesOf(segment: number): [number, number] {
+    return [this.node[segment * 2], this.node[segment * 2 + 1]];
+  }
+
+  /** The other end at this end's node, or -1 at a junction or a dead end. */
+  onlyWayOn(end: number): number {
+    const first = this.firstEnd[this.node[end]];
+    const second = this.nextEnd[first];
+    if (second < 0 || this.nextEnd[second] >= 0) return -1;
+    return end === first ? second : first;
+  }
+
+  /** All the streets that are joined to this segment, or undefined if it has had enough of them before they end. */
+  spread(segment: number, isEnough: (node: number, lengthM: number) => boolean) {
+    const nodes = new Set(this.nodesOf(segment));
+    let lengthM = 0;
+    for (const node of nodes) {
+      if (isEnough(node, lengthM)) return undefined;
+      for (let end = this.firstEnd[node]; end >= 0; end = this.nextEnd[end]) {
+        nodes.add(this.node[end ^ 1]);
+        lengthM += this.lengthM[end >> 1] / 2;
+      }
+    }
+    return { nodes, lengthM };
   }
 
   /** From the first up to, but without, the second. */
@@ -94,7 +124,7 @@ export class StreetMap {
       let node = firstNode + own;
       if (cellOf(lat, lon) !== tile.cell) {
         const twin = this.#nodeAt(lat, lon);
-        if (twin === undefined) this.exits.push(node);
+        if (twin === undefined) this.exits.add(node);
         else node = twin;
       }
       nodes[own] = node;
@@ -115,10 +145,10 @@ export class StreetMap {
   #addSegments(part: Part, nodes: Int32Array, stepFree: boolean): void {
     const { x, y, node, firstEnd, nextEnd } = this;
     const { segments } = part.tile;
-    part.firstSegment = this.segmentCount;
+    part.firstSegment = this.#segmentCount;
     for (let at = 0; at < segments.length; at += 3) {
       if (stepFree && segments[at + 2] & 1) continue;
-      const segment = this.segmentCount++;
+      const segment = this.#segmentCount++;
       for (let side = 0; side < 2; side++) {
         const end = segment * 2 + side;
         node[end] = nodes[segments[at + side]];
@@ -130,6 +160,6 @@ export class StreetMap {
       this.lengthM[segment] = Math.sqrt((x[to] - x[from]) ** 2 + (y[to] - y[from]) ** 2);
       this.#nameIndex[segment] = segments[at + 2] >> 1;
     }
-    part.endSegment = this.segmentCount;
+    part.endSegment = this.#segmentCount;
   }
 }

@@ -47,11 +47,11 @@ export class NodeCodes {
   }
 
   lat(code: number): number {
-    return this.#baseLat + Math.round(code / LAT_STEP);
+    return this.#baseLat + Math.floor(code / LAT_STEP + 0.5);
   }
 
   lon(code: number): number {
-    return code - Math.round(code / LAT_STEP) * LAT_STEP;
+    return code - Math.floor(code / LAT_STEP + 0.5) * LAT_STEP;
   }
 }
 

@@ -2,7 +2,7 @@ import { distanceM, type Point } from '@perron/domain/geo';
 import { LIMITS } from '@perron/domain/limits';
 import { estimatedWalkM } from '@perron/domain/walking';
 import { between, shortestWays, type Step } from './shortest-ways';
-import { isFragment, snapper } from './snap';
+import { snap } from './snap';
 import type { StreetMap } from './street-map';
 import type { FoundWalk } from './walking';
 
@@ -35,24 +35,19 @@ function pathOf(points: Point[]): [number, number][] {
 
 /** The walk to each target along the map's streets, or an estimate where the map does not tell. */
 export function walksOn(map: StreetMap, origin: Point, targets: Point[]): (FoundWalk | undefined)[] {
-  const snapsAt = snapper(map);
-  const starts = snapsAt(origin);
-  const start =
-    starts.find((snap) => !isFragment(snap)) ??
-    starts.sort((a, b) => b.network.lengthM - a.network.lengthM).at(0);
+  const start = snap(map, origin);
   if (!start) return targets.map((target) => estimate(origin, target));
-  const wayTo = shortestWays(map, start, LIMITS.walkM);
+  const ways = shortestWays(map, start, LIMITS.walkM);
 
   return targets.map((target) => {
     const straightM = distanceM(origin, target);
     if (straightM > LIMITS.walkM) return undefined;
-    const end = snapsAt(target).find((snap) => snap.network === start.network || !isFragment(snap));
-    if (!end || straightM <= Math.min(start.offStreetM, end.offStreetM)) return estimate(origin, target);
-    // Two banks of a river both go on, and meet too far away. Streets that stop short are a gap in the map.
-    if (end.network !== start.network)
-      return start.network.open && end.network.open ? undefined : estimate(origin, target);
+    const end = snap(map, target, (spot) => ways.to(spot).lengthM < Infinity);
+    if (!end || ways.hasGapBefore(end)) return estimate(origin, target);
+    const isNearerThanTheStreet = straightM <= Math.min(start.offStreetM, end.offStreetM);
+    if (isNearerThanTheStreet) return estimate(origin, target);
 
-    const way = wayTo(end);
+    const way = ways.to(end);
     if (way.lengthM > LIMITS.walkM) return undefined;
     return {
       distanceM: Math.round(way.lengthM),
