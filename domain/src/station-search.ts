@@ -1,6 +1,5 @@
 import { distanceM, type Point } from './geo';
 import { searchWords, wordForms } from './search-text';
-import { oneSlipFrom } from './slips';
 import type { Station } from './station';
 import { WordIndex } from './word-index';
 
@@ -27,7 +26,7 @@ interface Name<S> {
 /** A tenfold in departures, or in distance, weighs 1. */
 const SCORE = { wholeName: 40, code: 20, startOfName: 2, wholeWords: 1, doubt: -100 };
 const NEARBY_M = 3000;
-const SHORTEST_CORRECTED = 3;
+const SHORT_WORD = 3;
 
 const STATION_WORDS = /^(station|bahnhof|stazione|estacion|estacao|gare)( d[eiu]?)?(?= )/;
 const leadOf = (words: string[]) => STATION_WORDS.exec(words.join(' '))?.[0].split(' ').length ?? 0;
@@ -35,15 +34,17 @@ const leadOf = (words: string[]) => STATION_WORDS.exec(words.join(' '))?.[0].spl
 function namesOf<S extends Searchable>(station: S): Name<S>[] {
   return [...new Set([station.name, ...Object.values(station.names)])].map((name) => {
     const forms = wordForms(name);
-    return { station, forms, lead: leadOf(forms.map(([word = '']) => word)) };
+    const lead = leadOf(forms.map(([word = '']) => word));
+    // Nobody runs "gare de" into the name, and thousands of words that start alike would slow each correction.
+    return { station, forms: forms.map((own, at) => (at < lead ? own.slice(0, -1) : own)), lead };
   });
 }
 
 /** A row number that stands in for a code would be mistaken for a house number or a postcode. */
 const hasOwnCode = ({ id, code }: Searchable) => code !== id || !/^\d{1,6}$/.test(code);
 
-/** Undefined unless each typed word starts another word of the name. Plain loops: it runs thousands of times a key. */
-function fit({ forms, lead }: Name<unknown>, longestFirst: string[]): number | undefined {
+/** Negative unless each typed word starts another word of the name. Plain loops: it runs hundreds of times a key. */
+function fit({ forms, lead }: Name<unknown>, longestFirst: string[]): number {
   let taken = 0;
   let wholeWords = 0;
   for (const typed of longestFirst) {
@@ -58,7 +59,7 @@ function fit({ forms, lead }: Name<unknown>, longestFirst: string[]): number | u
       }
       if (chosen < lead) for (const form of own) if (form.startsWith(typed)) chosen = at;
     }
-    if (chosen < 0) return undefined;
+    if (chosen < 0) return -1;
     taken |= 1 << chosen;
   }
   const allWhole = wholeWords === longestFirst.length;
@@ -83,7 +84,8 @@ function best<S extends Searchable>(fits: Map<S, number>, limit: number, near?: 
 
 /** Like `stationSearch`, and tells which stations were found only by forgiving a slip. */
 export function stationMatcher<S extends Searchable>(stations: readonly S[]) {
-  const index = new WordIndex(stations.flatMap(namesOf), (name) => name.forms.flat());
+  const busiestFirst = [...stations].sort((a, b) => b.dailyDepartures - a.dailyDepartures);
+  const index = new WordIndex(busiestFirst.flatMap(namesOf), (name) => name.forms.flat());
   const codes = new WordIndex(stations.filter(hasOwnCode), ({ code }) => [`${searchWords(code).join('')} `]);
 
   return (text: string, { near, limit = 8 }: SearchOptions = {}): StationMatch<S>[] => {
@@ -92,11 +94,15 @@ export function stationMatcher<S extends Searchable>(stations: readonly S[]) {
     if (!joined) return [];
     const fits = new Map(codes.startingWith(`${joined} `).map((station) => [station, SCORE.code]));
 
-    function gather(words: string[], doubt = 0) {
+    function gather(words: string[], doubt = 0, leastFit = 0) {
       const longestFirst = [...words].sort((a, b) => b.length - a.length);
-      for (const name of index.startingWith(longestFirst[0] ?? '')) {
-        const score = (fit(name, longestFirst) ?? -Infinity) + doubt * SCORE.doubt;
-        if (score > (fits.get(name.station) ?? -Infinity)) fits.set(name.station, score);
+      const counts = words.map((word) => index.countStartingWith(word));
+      const rarest = words[counts.indexOf(Math.min(...counts))] ?? '';
+      for (const name of index.startingWith(rarest)) {
+        const fitting = fit(name, longestFirst);
+        const score = fitting + doubt * SCORE.doubt;
+        if (fitting >= leastFit && score > (fits.get(name.station) ?? -Infinity))
+          fits.set(name.station, score);
       }
     }
 
@@ -104,21 +110,20 @@ export function stationMatcher<S extends Searchable>(stations: readonly S[]) {
     if (typed.length > 1) gather([joined]);
     if (fits.size === 0 && leadOf(typed) > 0) gather(typed.slice(leadOf(typed)));
 
-    // Beside plain matches only a slip in a whole word is offered: half a word with a slip fits too much.
+    // A slip in half a word, or in a very short one, fits so much that it is the last thing to assume.
     const nothingYet = fits.size === 0;
-    if (fits.size < limit && joined.length >= SHORTEST_CORRECTED + (nothingYet ? 0 : 1)) {
-      const unknown = typed.filter((word) => !index.hasStart(word));
-      typed.forEach((word, at) => {
-        if (unknown.some((other) => other !== word) || /^\d+$/.test(word)) return;
-        const mayBeCutShort = nothingYet && word.length > SHORTEST_CORRECTED;
-        for (const correction of index.words.filter(oneSlipFrom(word, mayBeCutShort))) {
-          gather(
-            [...typed.slice(0, at), correction, ...typed.slice(at + 1)],
-            correction.length > word.length + 1 ? 2 : 1,
-          );
-        }
-      });
-    }
+    const unknown = typed.filter((word) => index.countStartingWith(word) === 0);
+    const suspects = fits.size < limit && joined.length > 1 ? typed : [];
+    suspects.forEach((word, at) => {
+      const isShort = word.length <= SHORT_WORD;
+      if (unknown.some((other) => other !== word) || /^\d+$/.test(word)) return;
+      if (isShort && typed.length > 1 && !nothingYet) return;
+      const leastFit = isShort && typed.length === 1 ? SCORE.wholeName : 0;
+      for (const correction of index.corrections(word, nothingYet && !isShort)) {
+        const corrected = [...typed.slice(0, at), correction, ...typed.slice(at + 1)];
+        gather(corrected, correction.length > word.length + 1 ? 2 : 1, leastFit);
+      }
+    });
     return best(fits, limit, near);
   };
 }

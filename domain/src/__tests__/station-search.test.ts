@@ -23,6 +23,7 @@ const STATIONS = [
   station('Ede'),
   station('Ede-Wageningen', { dailyDepartures: 400 }),
   station('Goes'),
+  station('Gestel'),
   station('Liège-Guillemins', { names: { nl: 'Luik-Guillemins', de: 'Lüttich-Guillemins' } }),
   station('München Hbf'),
   station('Gießen'),
@@ -67,10 +68,11 @@ describe('what finds a station', () => {
     ['amstredam zuid', 'Amsterdam Zuid'],
     ['amsterrdam zuid', 'Amsterdam Zuid'],
     ['guilem', 'Liège-Guillemins'],
+    ['asmterdam zuid', 'Amsterdam Zuid'],
   ])('%s finds %s', (typed, name) => expect(names(typed)[0]).toBe(name));
 
   test('any one letter of a name may be wrong or missing', () => {
-    for (const { name } of STATIONS.filter(({ name }) => name.length > 3)) {
+    for (const { name } of STATIONS.filter(({ name }) => name.length > 2)) {
       const plain = searchWords(name).join(' ');
       for (const { index } of plain.matchAll(/\S/g)) {
         for (const slip of ['', 'q']) {
@@ -85,6 +87,14 @@ describe('what finds a station', () => {
     '"%s" finds nothing',
     (typed) => expect(names(typed)).toEqual([]),
   );
+
+  test('a word that a thousand names share hides none of them', () => {
+    const many = Array.from({ length: 1000 }, (_, at) =>
+      station(`Gare de Ville ${at}`, { dailyDepartures: at }),
+    );
+    expect(stationSearch(many)('ville 0 gare')[0]).toBe(many[0]);
+    expect(stationSearch(many)('gare')[0]).toBe(many[999]);
+  });
 
   test('a row number is no code', () => {
     const numbered = [station('Alder', { id: '21', code: '21' }), station('Birch', { code: '22' })];

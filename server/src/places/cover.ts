@@ -2,7 +2,7 @@ import { oneSlipFrom } from '@perron/domain/slips';
 import { mayHoldSlip } from './words';
 
 /** How far some typed words spell out a name. */
-export interface Cover {
+interface Cover {
   /** The typed words that are not part of it, in their order. */
   left: string[];
   /** Of its letters, from 0 to 1. */
