@@ -6,10 +6,11 @@ import type { Calls } from './calls';
 import { markCoaches } from './coaches';
 import { groupBy } from './columns';
 import { readFrequencies } from './frequencies';
+import { digestsOf, type IdDigests } from './id-digests';
 import { readPlatformOverrides, type PlatformOverrides } from './platform-overrides';
 import { FeedError, problemLine, quoted, type Problem } from './problems';
 import { creditFor, readPublishers } from './publishers';
-import { readAgencies, readRoutes, type Agency, type Omission } from './routes';
+import { readAgencies, readRoutes, type Agency, type Omission, type Route } from './routes';
 import { periodOf, readServices, type Period, type Service } from './services';
 import { readStopTimes } from './stop-times';
 import { readStops, type Stop } from './stops';
@@ -36,7 +37,10 @@ export interface Feed extends Period {
   stops: Stop[];
   translate: Translator;
   services: Map<string, Service>;
+  /** Also those without a trip. */
+  routes: Route[];
   trips: Trip[];
+  dropped: { routes: IdDigests; trips: IdDigests };
   calls: Calls;
   /** By `calls.headsign`. */
   headsigns: string[];
@@ -98,7 +102,12 @@ export async function readFeed(
     stops: [...stops.values()],
     translate: await readTranslations(archive),
     services,
+    routes: [...routes.values()].filter((route) => typeof route !== 'string'),
     trips: kept,
+    dropped: {
+      routes: digestsOf([...routes.keys()].filter((id) => typeof routes.get(id) === 'string')),
+      trips: digestsOf(trips.omittedIds),
+    },
     calls,
     headsigns,
     platformOverrides,

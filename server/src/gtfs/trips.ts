@@ -37,15 +37,15 @@ export class Trips {
     neverRuns: 0,
     broken: 0,
   };
-  readonly #omittedIds = new Set<string>();
+  readonly omittedIds = new Set<string>();
 
   has(id: string): boolean {
-    return this.kept.has(id) || this.#omittedIds.has(id);
+    return this.kept.has(id) || this.omittedIds.has(id);
   }
 
   omit(id: string, why: Omission): void {
     this.kept.delete(id);
-    this.#omittedIds.add(id);
+    this.omittedIds.add(id);
     this.omitted[why]++;
   }
 

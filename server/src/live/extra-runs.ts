@@ -2,14 +2,14 @@ import { localDay } from '@perron/domain/time';
 import { formatTime, isTrainNumber, parseDate, parseTime } from '../gtfs/values';
 import { DAY_SECONDS, dayOf, dayOrigin, runsOn } from '../timetable/calendar';
 import { headsignOf, routeName, trainType } from '../timetable/labels';
-import { findStation, findStop, findTrips, plannedStop } from '../timetable/lookup';
+import { findStop, findTrips, plannedStop } from '../timetable/lookup';
 import { ALIGHTS, BOARDS, type Route, type Timetable } from '../timetable/timetable';
 import { matchCalls } from './match-calls';
 import { startOf } from './match-run';
 import { epochSeconds, plainText, sent, type StopEvent, type StopUpdate, type TripUpdate } from './message';
 import { asPlanned, plannedCalls, plannedRun, trainOf } from './planned-run';
 import { neverBackwards, predict } from './predict';
-import { findRoute } from './route-trips';
+import { findRoute, isDropped } from './route-trips';
 import type { ExtraTrain, LiveRun, Run, RunCalls } from './snapshot';
 
 /** An extra train further than this from the feed's own time is a mistake. */
@@ -27,15 +27,8 @@ interface ListedCall {
   departure: number;
 }
 
-function namedStop(plan: Timetable, { stopId, stopTimeProperties }: StopUpdate): number | undefined {
-  const id = (stopId || stopTimeProperties?.assignedStopId || '').trim();
-  const stop = findStop(plan, id);
-  const station = stop === undefined ? findStation(plan, id) : undefined;
-  if (station === undefined) return stop;
-  const { stops } = plan;
-  const bare = stops.station.findIndex((each, index) => each === station && !stops.platforms[index]);
-  return bare < 0 ? undefined : bare;
-}
+const namedStop = (plan: Timetable, { stopId, stopTimeProperties }: StopUpdate) =>
+  findStop(plan, (stopId || stopTimeProperties?.assignedStopId || '').trim());
 
 function plannedTime(event: StopEvent | null | undefined, timetabled: number | undefined) {
   const time = epochSeconds(event?.time);
@@ -107,18 +100,21 @@ function listedRun(
   return predict(plan, run, calls, sent(update, 'delay'));
 }
 
-/** Without a route that we keep, it counts as a train only if all its stops are ours: it may be a city bus. */
+/** On a route that the file lacks, it counts as a train only if all its stops are ours: it may be a city bus. */
 function routeOfNew(plan: Timetable, { trip, stopTimeUpdate }: TripUpdate): Route | undefined {
   const id = trip.routeId?.trim() ?? '';
   const route = findRoute(plan, id);
-  if (route || (id && stopTimeUpdate?.some((each) => namedStop(plan, each) === undefined))) return route;
+  if (route) return route;
+  const leavesNetwork = stopTimeUpdate?.some((each) => namedStop(plan, each) === undefined);
+  if (isDropped(plan, trip) || (id && leavesNetwork)) return undefined;
   const like = plan.routes.find(({ kind }) => kind === 'train') ?? plan.routes[0];
   return { ...like, id, shortName: '', longName: '' };
 }
 
-/** A NEW or ADDED trip. */
+/** A NEW or ADDED trip. One without an id is known by its route, direction and start. */
 export function newRun(plan: Timetable, update: TripUpdate, feedTime: number): LiveRun | undefined {
-  const tripId = update.trip.tripId?.trim();
+  const { routeId, directionId, startTime } = update.trip;
+  const tripId = update.trip.tripId?.trim() || (startTime && [routeId, directionId, startTime].join(' '));
   const route = routeOfNew(plan, update);
   if (!tripId || !route) return undefined;
   return listedRun(plan, update, feedTime, {

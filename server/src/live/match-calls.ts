@@ -1,5 +1,5 @@
 import { dayOrigin } from '../timetable/calendar';
-import { findStation, findStop } from '../timetable/lookup';
+import { findStop } from '../timetable/lookup';
 import type { Timetable } from '../timetable/timetable';
 import { epochSeconds, sent, type StopUpdate } from './message';
 import type { LiveRun } from './snapshot';
@@ -52,7 +52,7 @@ export function matchCalls(plan: Timetable, run: LiveRun, trip: number, updates:
   for (const update of updates) {
     const stopId = update.stopId?.trim();
     const named = { update, stop: stopId ? findStop(plan, stopId) : undefined };
-    const place = named.stop === undefined ? findStation(plan, stopId ?? '') : plan.stops.place[named.stop];
+    const place = named.stop === undefined ? undefined : plan.stops.place[named.stop];
     const sequence = sent(update, 'stopSequence');
     let position = sequence === undefined ? NOT_FOUND : sequences.indexOf(sequence);
     if (place !== undefined && (position === NOT_FOUND || plan.stops.place[run.stop[position]] !== place)) {

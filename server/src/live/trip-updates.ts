@@ -4,10 +4,10 @@ import type { Timetable } from '../timetable/timetable';
 import { copiedRun, newRun, replacementRun } from './extra-runs';
 import { matchCalls } from './match-calls';
 import { matchRun, startOf } from './match-run';
-import { RunRelation, sent, type TripUpdate } from './message';
+import { RunRelation, sent, type TripDescriptor, type TripUpdate } from './message';
 import { plannedRun } from './planned-run';
 import { predict } from './predict';
-import { findRoute } from './route-trips';
+import { findRoute, isDropped } from './route-trips';
 import type { LiveRun, Run } from './snapshot';
 
 export interface RunNews {
@@ -31,8 +31,8 @@ function timetabledRuns(plan: Timetable, update: TripUpdate, feedTime: number, m
 
 /** A train that the feed still calls extra may have entered the timetable since. */
 function addedRuns(plan: Timetable, update: TripUpdate, feedTime: number): LiveRun[] {
-  const { tripId, startTime } = update.trip;
-  const match = tripId ? matchRun(plan, update, feedTime) : undefined;
+  const { startTime } = update.trip;
+  const match = matchRun(plan, update, feedTime);
   if (match && (!startTime || parseTime(startTime) === startOf(plan, match.trip))) {
     return timetabledRuns(plan, update, feedTime, match);
   }
@@ -58,25 +58,30 @@ function extraRuns(plan: Timetable, updates: TripUpdate[], feedTime: number): Li
 
 const EXTRA = new Set([RunRelation.ADDED, RunRelation.NEW, RunRelation.DUPLICATED]);
 
+function whyUnmatched(plan: Timetable, trip: TripDescriptor) {
+  if (isDropped(plan, trip)) return 'dropped';
+  return trip.routeId && !findRoute(plan, trip.routeId.trim()) ? 'unknownRoute' : 'unknownRun';
+}
+
 export function readTripUpdates(plan: Timetable, updates: Iterable<TripUpdate>, feedTime: number): RunNews {
   const runs: LiveRun[] = [];
   const extras: TripUpdate[] = [];
-  const count = { matched: 0, unmatched: 0, otherRoutes: 0 };
+  const count = { matched: 0, dropped: 0, unknownRoute: 0, unknownRun: 0 };
   for (const update of updates) {
-    const { scheduleRelationship, routeId } = update.trip;
-    if (EXTRA.has(scheduleRelationship ?? RunRelation.SCHEDULED)) {
+    if (EXTRA.has(update.trip.scheduleRelationship ?? RunRelation.SCHEDULED)) {
       extras.push(update);
       continue;
     }
     const match = matchRun(plan, update, feedTime);
     if (match) runs.push(...timetabledRuns(plan, update, feedTime, match));
-    count[match ? 'matched' : routeId && !findRoute(plan, routeId.trim()) ? 'otherRoutes' : 'unmatched']++;
+    count[match ? 'matched' : whyUnmatched(plan, update.trip)]++;
   }
-  const timetabled = count.matched + count.unmatched + count.otherRoutes;
+  const { matched, dropped, unknownRoute, unknownRun } = count;
+  // The timetable may be cut from a larger one, so unknown routes count only if nothing at all matches.
+  const unmatched = unknownRun + (matched === 0 ? unknownRoute : 0);
   return {
     runs: runs.concat(extraRuns(plan, extras, feedTime)),
-    updates: timetabled + extras.length,
-    // A national feed also covers the buses that we drop. Those count only if nothing at all matches.
-    matchedShare: timetabled === 0 ? 1 : count.matched / (count.matched + count.unmatched || 1),
+    updates: matched + dropped + unknownRoute + unknownRun + extras.length,
+    matchedShare: unmatched === 0 ? 1 : matched / (matched + unmatched),
   };
 }

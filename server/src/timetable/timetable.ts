@@ -2,6 +2,7 @@ import type { Bounds } from '@perron/domain/geo';
 import type { Credit } from '@perron/domain/network';
 import type { Station } from '@perron/domain/station';
 import type { Grouping } from '../gtfs/columns';
+import type { Feed } from '../gtfs/read-feed';
 import type { Route } from '../gtfs/routes';
 import type { Period, Service } from '../gtfs/services';
 
@@ -83,8 +84,10 @@ export interface Timetable {
   agencies: { id: string; name: string }[];
   stations: PlanStation[];
   passingPoints: Spot[];
-  /** Several may have the same id. */
+  /** Of several with the same id, the first is as the newest file lists it. Some have only extra trains. */
   routes: Route[];
+  /** What the import left out, of which a live feed may still speak. */
+  dropped: Feed['dropped'];
   services: Service[];
   /** Headsigns and train numbers; the first is ''. */
   texts: string[];

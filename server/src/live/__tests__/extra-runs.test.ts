@@ -11,7 +11,9 @@ import { callsOf, expectedTimes, seconds, tripUpdate } from './expected-times';
 const plan = await timetableOf(
   new GtfsFeed()
     .trip('IC1', 'Alder/4 08:00, Birch 08:30, Cedar 09:00')
-    .trip('BUS1', 'Alder/6 08:00, Dune 09:00'),
+    .trip('BUS1', 'Alder/6 08:00, Dune 09:00')
+    .add('routes', { route_id: 'standby', agency_id: 'rail', route_type: 714 })
+    .add('routes', { route_id: 'town', agency_id: 'town', route_type: 3 }),
 );
 
 const calls = [
@@ -72,6 +74,29 @@ test('an extra bus is a bus, and one of a route that we do not keep is left out'
   expect(
     labels(added('NEW', { routeId: 'city', calls: [...calls, { stopId: 'market', time: at('09:00') }] })),
   ).toEqual([]);
+});
+
+test('a bus never passes for a train, though its route has no trips or was dropped', () => {
+  expect(labels(added('NEW', { routeId: 'standby' }))).toMatchObject([{ kind: 'bus' }]);
+  expect(labels(added('NEW', { routeId: 'town' }))).toEqual([]);
+});
+
+test('it may name a station in place of a platform', () => {
+  const update = added('NEW', { calls: [{ stopId: 'Alder', time: at('08:05') }, calls[1]] });
+  expect(callsOf(snapshotOf(plan, [update]), 'extra')).toMatchObject([
+    { stationId: 'Alder', platformPlanned: undefined },
+    { stationId: 'Dune' },
+  ]);
+});
+
+test('without a trip id, it is known by its route, direction and start', () => {
+  const nameless = (startTime) =>
+    tripUpdate(
+      { routeId: 'IC', directionId: 1, startTime, scheduleRelationship: 'ADDED' },
+      calls.map(({ stopId, time }) => ({ stopId, departure: { time: seconds(time) } })),
+    );
+  expect(labels(nameless('08:05:00'))).toMatchObject([{ tripId: 'IC 1 08:05:00', extra: true }]);
+  expect(labels(nameless('08:00:00'))).toEqual([]);
 });
 
 test('one with fewer than two usable calls is left out', () => {

@@ -9,7 +9,12 @@ import { callsOf, expectedTimes } from './expected-times';
 
 const withTrains = (feed) =>
   feed.trip('IC1', 'Alder/4 08:00, Birch 08:30, Cedar 09:00').trip('IC2', 'Alder/6 09:00, Birch 09:30');
-const plan = await timetableOf(withTrains(new GtfsFeed()));
+const plan = await timetableOf(
+  withTrains(new GtfsFeed())
+    .add('routes', { route_id: 'T', agency_id: 'town', route_type: 3 })
+    .trip('T1', 'Alder 08:00, Market 08:10')
+    .trip('T2', 'Alder 09:00, Market 09:10'),
+);
 
 function twoSources() {
   let now = at('07:00');
@@ -117,12 +122,19 @@ describe('a feed whose updates match no run', () => {
     ['is stale when they are most', [delayed('IC2', 5), ...strangers()], 'stale'],
     ['is not when they are half', [delayed('IC2', 5), strangers()[0]], 'live'],
     ['is not for extra trains', [delayed('IC2', 5), ...strangers({ state: 'NEW' })], 'live'],
-    ['is not for routes that we drop', [delayed('IC2', 5), ...strangers({ routeId: 'city' })], 'live'],
+    ['is not for trips that we drop', [delayed('IC2', 5), delayed('T1', 1), delayed('T2', 1)], 'live'],
+    ['is not for routes that the file lacks', [delayed('IC2', 5), ...strangers({ routeId: 'city' })], 'live'],
     ['is stale when it knows none of our routes', strangers({ routeId: 'city' }), 'stale'],
   ])('%s', (_name, updates, expected) => {
     const { send, state, times } = twoSources();
     send(0, updates);
     expect([state(), times()[1]]).toEqual([expected, expected === 'live' ? '09:05 09:35' : '? ?']);
+  });
+
+  test('is not stale at night, when only the buses that we drop are running', () => {
+    const { send, state } = twoSources();
+    send(0, [delayed('T1', 1), ...strangers({ routeId: 'T' })]);
+    expect(state()).toBe('live');
   });
 });
 

@@ -1,4 +1,5 @@
 import { groupBy, groupRows } from '../../gtfs/columns';
+import { unionOf } from '../../gtfs/id-digests';
 import type { Feed } from '../../gtfs/read-feed';
 import { serviceRunsOn } from '../../gtfs/services';
 import { daysServed } from '../calendar';
@@ -60,6 +61,10 @@ export function buildTimetable(whole: Feed[], version: string, history: KnownSta
     bounds: centralBounds(stations),
     ...places,
     ...runs,
+    dropped: {
+      routes: unionOf(feeds.map(({ dropped }) => dropped.routes)),
+      trips: unionOf(feeds.map(({ dropped }) => dropped.trips)),
+    },
     stationCalls: groupRows(callStations, stations.length, calls.departure),
     transfers,
     neighbours: buildNeighbours(stations, transfers.rules),

@@ -61,9 +61,9 @@ export function gatherStations(feed: Feed) {
   const use = measureUse(feed);
   const isUsed = ({ index }: Stop) => use.flags[index] > 0;
   const isServed = ({ index }: Stop) => use.flags[index] > USED;
+  // A station counts among its own stops, since live data may name it in place of a platform.
   const families = groupBy(feed.stops, (stop) => stop.parent ?? stop);
-  const stopsOf = (head: Stop) =>
-    (families.get(head) ?? []).filter((stop) => !stop.isStation || isUsed(stop));
+  const stopsOf = (head: Stop) => families.get(head) ?? [];
 
   const served = new Set([...families.keys()].filter((head) => stopsOf(head).some(isServed)));
   const groups = groupNamesakes(served).map((heads) => heads.sort((a, b) => compareIds(a.id, b.id)));

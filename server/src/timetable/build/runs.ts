@@ -3,7 +3,7 @@ import { groupRows, IntList, Numbering } from '../../gtfs/columns';
 import type { Feed } from '../../gtfs/read-feed';
 import type { Service } from '../../gtfs/services';
 import type { Trip } from '../../gtfs/trips';
-import type { Route, Timetable } from '../timetable';
+import type { Timetable } from '../timetable';
 import { compareIds } from './namesakes';
 
 /** A trip of the plan: a trip of a feed, `shift` seconds later where it repeats by frequency. */
@@ -93,7 +93,7 @@ export function buildRuns(sources: Sources) {
     ({ trip }, index) => (firstCall[index + 1] = firstCall[index] + trip.endCall - trip.firstCall),
   );
 
-  const routes = new Numbering<Route>();
+  const routes = new Numbering(sources.feeds.flatMap((feed) => feed.routes));
   const services = new Numbering<Service>();
   const texts = new Numbering(['']);
   const column = (valueOf: (trip: Trip) => number) => entries.map(({ trip }) => valueOf(trip));
