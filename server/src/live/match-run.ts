@@ -1,15 +1,13 @@
 import { parseDate, parseTime } from '../gtfs/values';
 import { DAY_SECONDS, dayOrigin, runsOn, serviceDaysOverlapping } from '../timetable/calendar';
 import { startTimeOf } from '../timetable/labels';
-import { findTrips } from '../timetable/lookup';
+import { endOf, findTrips, startOf } from '../timetable/lookup';
 import type { Timetable } from '../timetable/timetable';
+import { matchCalls } from './match-calls';
 import { epochSeconds, sent, type TripDescriptor, type TripUpdate } from './message';
+import { plannedRun } from './planned-run';
 import { tripsOfRoute } from './route-trips';
 import type { Run } from './snapshot';
-
-export const startOf = ({ trips, calls }: Timetable, trip: number) => calls.departure[trips.firstCall[trip]];
-
-const endOf = ({ trips, calls }: Timetable, trip: number) => calls.arrival[trips.firstCall[trip + 1] - 1];
 
 /** The trips that a descriptor can mean: those with its id, or else with its route, direction and start. */
 export function describedTrips(plan: Timetable, descriptor: TripDescriptor): number[] {
@@ -31,21 +29,31 @@ export function describedTrips(plan: Timetable, descriptor: TripDescriptor): num
 export const headsThatWay = (direction: number, wanted: number | undefined) =>
   wanted === undefined || direction < 0 || direction === wanted;
 
-/** The moment of the timetable that an update speaks of: its first time, or else the feed's, less the delay. */
-function plannedMoment({ stopTimeUpdate, delay }: TripUpdate, feedTime: number): number {
-  const first = stopTimeUpdate?.find((update) => update.arrival ?? update.departure);
-  const event = first?.departure ?? first?.arrival;
-  return (epochSeconds(event?.time) ?? feedTime) - (event?.delay ?? delay ?? 0);
-}
-
 function onlyRun(plan: Timetable, trips: number[], day: number): Run | undefined {
   const running = trips.filter((trip) => runsOn(plan, trip, day));
   return running.length === 1 ? { trip: running[0], day } : undefined;
 }
 
-function secondsAway(plan: Timetable, { trip, day }: Run, moment: number): number {
-  const time = moment - dayOrigin(plan, day);
-  return Math.max(startOf(plan, trip) - time, time - endOf(plan, trip), 0);
+/**
+ * How far an update lies from a run: its first time from that of the same call, which tells apart the runs of
+ * a train that is under way for days; or else the feed's own time, less the delay, from the run as a whole.
+ */
+function secondsAway(
+  plan: Timetable,
+  run: Run,
+  { stopTimeUpdate, delay }: TripUpdate,
+  feedTime: number,
+): number {
+  const calls = plannedRun(plan, run);
+  const events = matchCalls(plan, calls, run.trip, stopTimeUpdate ?? []).map(
+    (named) => named?.update.departure ?? named?.update.arrival,
+  );
+  const position = events.findIndex(Boolean);
+  const event = events[position];
+  const given = epochSeconds(event?.time);
+  const time = (given ?? feedTime) - (event?.delay ?? delay ?? 0) - dayOrigin(plan, run.day);
+  if (given) return Math.abs(time - calls.departure[position]);
+  return Math.max(startOf(plan, run.trip) - time, time - endOf(plan, run.trip), 0);
 }
 
 /** The one run that an update is about, the nearest if it has no date; none if it fits no run, or several. */
@@ -54,9 +62,9 @@ export function matchRun(plan: Timetable, update: TripUpdate, feedTime: number):
   if (trips.length === 0) return undefined;
   if (update.trip.startDate) return onlyRun(plan, trips, parseDate(update.trip.startDate));
 
-  const moment = plannedMoment(update, feedTime);
   return serviceDaysOverlapping(plan, feedTime - DAY_SECONDS, feedTime + DAY_SECONDS)
     .flatMap((day) => onlyRun(plan, trips, day) ?? [])
-    .sort((a, b) => secondsAway(plan, a, moment) - secondsAway(plan, b, moment))
-    .at(0);
+    .map((run) => ({ run, seconds: secondsAway(plan, run, update, feedTime) }))
+    .sort((a, b) => a.seconds - b.seconds)
+    .at(0)?.run;
 }

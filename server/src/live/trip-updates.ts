@@ -1,9 +1,10 @@
 import { Id } from '@perron/domain/values';
 import { parseTime } from '../gtfs/values';
+import { startOf } from '../timetable/lookup';
 import type { Timetable } from '../timetable/timetable';
 import { copiedRun, newRun, replacementRun } from './extra-runs';
 import { matchCalls } from './match-calls';
-import { matchRun, startOf } from './match-run';
+import { matchRun } from './match-run';
 import { RunRelation, sent, type TripDescriptor, type TripUpdate } from './message';
 import { plannedRun } from './planned-run';
 import { predict } from './predict';

@@ -1,6 +1,6 @@
 import type { RideKind } from '@perron/domain/trip';
 import { formatTime } from '../gtfs/values';
-import { placeOfStop } from './lookup';
+import { placeOfStop, startOf } from './lookup';
 import { onwardRuns } from './through-runs';
 import type { Route, Timetable } from './timetable';
 
@@ -36,8 +36,8 @@ export const routeNameOf = (plan: Timetable, trip: number) =>
   routeName(trainTypeOf(plan, trip), plan.texts[plan.trips.number[trip]]);
 
 /** `HH:MM:SS` for a run of a trip that repeats by frequency. */
-export const startTimeOf = ({ trips, calls }: Timetable, trip: number) =>
-  trips.template[trip] >= 0 ? formatTime(calls.departure[trips.firstCall[trip]]) : undefined;
+export const startTimeOf = (plan: Timetable, trip: number) =>
+  plan.trips.template[trip] >= 0 ? formatTime(startOf(plan, trip)) : undefined;
 
 /** A trip that ends where the train does not stop, such as a border, takes the last station of the next. */
 function lastStation(plan: Timetable, trip: number, day: number, joins = 0): string {

@@ -31,6 +31,13 @@ export function findTrips({ trips: { ids, byId } }: Timetable, id: string): numb
   return found;
 }
 
+type TripTimes = Pick<Timetable, 'trips' | 'calls'>;
+
+export const startOf = ({ trips, calls }: TripTimes, trip: number) => calls.departure[trips.firstCall[trip]];
+
+export const endOf = ({ trips, calls }: TripTimes, trip: number) =>
+  calls.arrival[trips.firstCall[trip + 1] - 1];
+
 export function placeOfStop(
   { stops, stations, passingPoints }: Pick<Timetable, 'stops' | 'stations' | 'passingPoints'>,
   stop: number,

@@ -1,5 +1,6 @@
 import { rowsOf, type Grouping } from '../gtfs/columns';
 import { dayOrigin, runsOn } from './calendar';
+import { endOf, startOf } from './lookup';
 import type { Continuation, Timetable } from './timetable';
 
 type Runs = readonly { trip: number; day: number }[];
@@ -14,9 +15,7 @@ function isMade(plan: Timetable, { from, to, daysLater }: Continuation, day: num
   if (!runsOn(plan, to, day + daysLater)) return false;
   if (daysLater === 0) return true;
   // The night on which the clocks go forward is an hour short.
-  const { trips, calls } = plan;
-  const arrival = dayOrigin(plan, day) + calls.arrival[trips.firstCall[from + 1] - 1];
-  return dayOrigin(plan, day + daysLater) + calls.departure[trips.firstCall[to]] >= arrival;
+  return dayOrigin(plan, day + daysLater) + startOf(plan, to) >= dayOrigin(plan, day) + endOf(plan, from);
 }
 
 /** The runs that travellers reach by staying seated after this run's last call. A train that splits has several. */

@@ -13,6 +13,7 @@ const plan = await timetableOf(
     .trip('IC2', 'Birch 08:00, Alder 08:30', { direction_id: 1 })
     .trip('N1', 'Alder 23:30, Birch 25:30')
     .trip('N2', 'Alder 00:10, Birch 00:40')
+    .trip('X1', 'Coast 05:00, Prairie 32:00, Pass 56:00, Ocean 60:00')
     .trip('S1', 'Alder 06:00, Birch 06:10')
     .add('frequencies', { trip_id: 'S1', start_time: '07:00:00', end_time: '08:00:00', headway_secs: 900 }),
 );
@@ -34,6 +35,12 @@ test('an update without a date belongs to the run nearest in time', () => {
 test('its own times tell the day better than the clock does', () => {
   const update = runUpdate({ tripId: 'N1', calls: [{ sequence: 1, time: at('23:35') }] });
   expect(matched(update, at('07:00'))).toEqual(['N1 2026-06-10']);
+});
+
+test('of several runs that are under way, it is the one that is due at that stop then', () => {
+  const due = (stopId) => runUpdate({ tripId: 'X1', calls: [{ stopId, time: at('09:30') }] });
+  expect(matched(due('Prairie/'))).toEqual(['X1 2026-06-09']);
+  expect(matched(due('Pass/'))).toEqual(['X1 2026-06-08']);
 });
 
 test('a date is taken at its word', () => {

@@ -3,6 +3,7 @@ import { unionOf } from '../../gtfs/id-digests';
 import type { Feed } from '../../gtfs/read-feed';
 import { serviceRunsOn } from '../../gtfs/services';
 import { daysServed } from '../calendar';
+import { endOf, startOf } from '../lookup';
 import type { Timetable } from '../timetable';
 import { centralBounds } from './bounds';
 import { buildContinuations } from './continuations';
@@ -24,13 +25,8 @@ function withoutSuperseded(feed: Feed, file: number, feeds: Feed[]): Feed {
 const firstOfEach = <T>(items: T[], keyOf: (item: T) => string) =>
   [...groupBy(items, keyOf).values()].map(([first]) => first);
 
-function longestRunSeconds({ trips: { firstCall }, calls }: Pick<Timetable, 'trips' | 'calls'>): number {
-  let longest = 0;
-  for (let trip = 0; trip < firstCall.length - 1; trip++) {
-    longest = Math.max(longest, calls.arrival[firstCall[trip + 1] - 1] - calls.departure[firstCall[trip]]);
-  }
-  return longest;
-}
+const longestRunSeconds = (runs: Pick<Timetable, 'trips' | 'calls'>) =>
+  runs.trips.ids.reduce((longest, _, trip) => Math.max(longest, endOf(runs, trip) - startOf(runs, trip)), 0);
 
 /** One plan from these feeds, listed newest first. */
 export function buildTimetable(whole: Feed[], version: string, history: KnownStation[]): Timetable {

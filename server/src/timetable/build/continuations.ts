@@ -2,7 +2,7 @@ import { distanceM } from '@perron/domain/geo';
 import { bisect, groupBy, groupRows } from '../../gtfs/columns';
 import type { Trip } from '../../gtfs/trips';
 import { DAY_SECONDS } from '../../gtfs/values';
-import { placeOfStop } from '../lookup';
+import { endOf, placeOfStop, startOf } from '../lookup';
 import type { Continuation, Timetable } from '../timetable';
 import type { Draft } from './draft';
 import { NEIGHBOUR_M } from './neighbours';
@@ -13,12 +13,10 @@ const LONGEST_STATED_WAIT = 12 * 3600;
 
 const firstStop = ({ trips, calls }: Draft, trip: number) => calls.stop[trips.firstCall[trip]];
 const lastStop = ({ trips, calls }: Draft, trip: number) => calls.stop[trips.firstCall[trip + 1] - 1];
-const departureOf = ({ trips, calls }: Draft, trip: number) => calls.departure[trips.firstCall[trip]];
-const arrivalOf = ({ trips, calls }: Draft, trip: number) => calls.arrival[trips.firstCall[trip + 1] - 1];
 
 /** The first service day, counted from that of `from`, on which `to` leaves after it, and the wait. */
 function timing(draft: Draft, from: number, to: number) {
-  const gap = departureOf(draft, to) - arrivalOf(draft, from);
+  const gap = startOf(draft, to) - endOf(draft, from);
   const daysLater = gap >= 0 ? 0 : Math.ceil(-gap / DAY_SECONDS);
   return { from, to, daysLater, wait: gap + daysLater * DAY_SECONDS };
 }
@@ -52,20 +50,20 @@ function* withinBlocks(draft: Draft, trips: Trip[]): Iterable<Continuation> {
     if (block.length < 2) continue;
     const members = block
       .flatMap((trip) => draft.tripIndexes.get(trip) ?? [])
-      .sort((a, b) => departureOf(draft, a) - departureOf(draft, b));
+      .sort((a, b) => startOf(draft, a) - startOf(draft, b));
     const byOrigin = groupBy(members, (trip) => draft.stops.place[firstStop(draft, trip)]);
 
     for (const from of members) {
       const leaving = byOrigin.get(draft.stops.place[lastStop(draft, from)]) ?? [];
       for (
-        let daysLater = 0, time = arrivalOf(draft, from);
+        let daysLater = 0, time = endOf(draft, from);
         time >= -LONGEST_BLOCK_WAIT;
         daysLater++, time -= DAY_SECONDS
       ) {
-        const first = bisect(leaving.length, (index) => departureOf(draft, leaving[index]) < time);
+        const first = bisect(leaving.length, (index) => startOf(draft, leaving[index]) < time);
         const end = bisect(
           leaving.length,
-          (index) => departureOf(draft, leaving[index]) <= time + LONGEST_BLOCK_WAIT,
+          (index) => startOf(draft, leaving[index]) <= time + LONGEST_BLOCK_WAIT,
         );
         for (const to of leaving.slice(first, end)) {
           yield { from, to, daysLater, isSeated: !turnsBack(draft, from, to), isStated: false };
@@ -110,9 +108,7 @@ export function buildContinuations(draft: Draft): Timetable['continuations'] {
   const all = [...new Map(found.map((next) => [next.from * tripCount + next.to, next])).values()].filter(
     // Trips that take no time could otherwise go on as one another for ever.
     ({ from, to, daysLater }) =>
-      daysLater > 0 ||
-      departureOf(draft, to) > departureOf(draft, from) ||
-      arrivalOf(draft, to) > arrivalOf(draft, from),
+      daysLater > 0 || startOf(draft, to) > startOf(draft, from) || endOf(draft, to) > endOf(draft, from),
   );
   return {
     all,
