@@ -42,11 +42,6 @@ function isNeeded(coverage: Coverage, newer: Period[], today = -Infinity): boole
   return newer.length === 0 || daysServed(coverage, newer).some((day) => day >= earliestDay);
 }
 
-/** False when the operator has pointed the server at another railway. */
-const isSameNetwork = (a: Feed, b: Feed) =>
-  a.timeZone === b.timeZone &&
-  a.agencies.some(({ id, name }) => b.agencies.some((other) => other.id === id || other.name === name));
-
 /** Reads GTFS files into one plan, in which each service day comes from the newest file that covers it. */
 export async function importFiles(
   { files, agencies, history = [], today }: ImportTask<Reader<unknown>>,
@@ -61,7 +56,8 @@ export async function importFiles(
     try {
       const feed = await readFeed(zip, { agencies, onProgress });
       const coverage = coverageOf(feed);
-      if (!isNeeded(coverage, feeds, today) || !isSameNetwork(feed, feeds[0] ?? feed)) continue;
+      // A plan has one time zone. Another means that the operator has pointed the server at another country.
+      if (!isNeeded(coverage, feeds, today) || feed.timeZone !== (feeds[0] ?? feed).timeZone) continue;
       feeds.push(feed);
       used.push({ hash, coverage, report: feed.report });
     } catch (error) {

@@ -49,11 +49,16 @@ test('the newest file stays even when it has ended', async () => {
   expect(await keptToday(feedOf('ended', { until: '2026-02-01' }))).toEqual(['ended']);
 });
 
-test("another railway's file replaces all that came before", async () => {
+test("a new operator's file leaves the days before it alone", async () => {
   const other = feedOf('other', {
     from: '2026-08-01',
     agency: { agency_id: 'x', agency_name: 'Other Rail' },
   });
+  expect(await keptToday(other, feedOf('old'))).toEqual(['other', 'old']);
+});
+
+test('a file in another time zone replaces all that came before', async () => {
+  const other = feedOf('other', { from: '2026-08-01', agency: { agency_timezone: 'Europe/Helsinki' } });
   expect(await keptToday(other, feedOf('old'))).toEqual(['other']);
 });
 
