@@ -158,7 +158,8 @@ CREATE TABLE "live_messages" (
 	"revision" uuid NOT NULL,
 	"bytes" "bytea" NOT NULL,
 	"received_at" timestamp with time zone NOT NULL,
-	"alerts_since" jsonb NOT NULL
+	"alerts_since" jsonb NOT NULL,
+	"last_matching" "bytea"
 );
 --> statement-breakpoint
 CREATE TABLE "known_stations" (

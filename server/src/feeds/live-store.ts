@@ -28,7 +28,12 @@ export class LiveStore {
     const row = rows.at(0);
     if (!row) return undefined;
     this.#revision = row.revision;
-    return { bytes: row.bytes, receivedAt: row.receivedAt.getTime() / 1000, alertsSince: row.alertsSince };
+    return {
+      bytes: row.bytes,
+      receivedAt: row.receivedAt.getTime() / 1000,
+      alertsSince: row.alertsSince,
+      lastMatching: row.lastMatching ?? undefined,
+    };
   }
 
   /** Writes this message, or else one whose write failed. While the database is slow, only the newest waits. */
@@ -45,6 +50,7 @@ export class LiveStore {
         bytes: Buffer.from(message.bytes),
         receivedAt: new Date(message.receivedAt * 1000),
         alertsSince: message.alertsSince,
+        lastMatching: message.lastMatching ? Buffer.from(message.lastMatching) : null,
       };
       await this.db
         .insert(liveMessages)

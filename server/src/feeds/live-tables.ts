@@ -10,4 +10,5 @@ export const liveMessages = pgTable('live_messages', {
   bytes: bytea().notNull(),
   receivedAt: timestamp({ withTimezone: true }).notNull(),
   alertsSince: jsonb().$type<Record<string, number>>().notNull(),
+  lastMatching: bytea(),
 });

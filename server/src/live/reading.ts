@@ -1,6 +1,7 @@
 import type { Timetable } from '../timetable/timetable';
 import { readAlert, type FeedAlert } from './feed-alert';
 import { entitiesOf, timestampOf } from './message';
+import { runKey, type LiveRun } from './snapshot';
 import { readTripUpdates, type RunNews } from './trip-updates';
 
 /** A GTFS-Realtime message, with what another process needs to read it alike. Times are seconds since 1970. */
@@ -9,6 +10,8 @@ export interface LiveMessage {
   receivedAt: number;
   /** By id, when each alert of the message before was first seen. */
   alertsSince: Record<string, number>;
+  /** The source's last message that matched the timetable, for as long as this one is not known to. */
+  lastMatching?: Uint8Array;
 }
 
 /** All that one source says. */
@@ -16,6 +19,17 @@ export interface Reading extends RunNews {
   message: LiveMessage;
   timestamp: number;
   alerts: FeedAlert[];
+}
+
+export const matchesTimetable = ({ matchedShare }: RunNews) => matchedShare >= 0.5;
+
+/** A message about another timetable withdraws nothing, so the runs that it leaves out stay as last known. */
+function withFormerRuns(runs: LiveRun[], { lastMatching }: LiveMessage, plan: Timetable): LiveRun[] {
+  const sentAt = lastMatching && timestampOf(lastMatching);
+  if (!sentAt) return runs;
+  const former = readMessage({ bytes: lastMatching, receivedAt: sentAt, alertsSince: {} }, plan);
+  const named = new Set(runs.map(({ trip, day }) => runKey(trip, day)));
+  return [...runs, ...former.runs.filter(({ trip, day, extra }) => extra || !named.has(runKey(trip, day)))];
 }
 
 /** Without a plan, the message is still checked from end to end. */
@@ -34,5 +48,9 @@ export function readMessage(message: LiveMessage, plan: Timetable | undefined): 
   const news = plan
     ? readTripUpdates(plan, tripUpdates(), timestamp)
     : { runs: [], updates: Array.from(tripUpdates(), Boolean).length, matchedShare: 1 };
-  return { ...news, message, timestamp, alerts };
+  const reading = { ...news, message, timestamp, alerts };
+  if (!plan) return reading;
+  return matchesTimetable(news)
+    ? { ...reading, message: { ...message, lastMatching: undefined } }
+    : { ...reading, runs: withFormerRuns(news.runs, message, plan) };
 }

@@ -4,7 +4,7 @@ import { toInstant, type Clock } from '@perron/domain/time';
 import type { Timetable } from '../timetable/timetable';
 import { UnusableMessageError } from './message';
 import { mergeSources, unlessUnchanged } from './overlay';
-import { readMessage, type LiveMessage, type Reading } from './reading';
+import { matchesTimetable, readMessage, type LiveMessage, type Reading } from './reading';
 import type { Editorial, Snapshot } from './snapshot';
 
 export class NoTimetableError extends Error {}
@@ -89,8 +89,9 @@ export class Snapshots {
     const held = this.#readings[source];
     if (held && Buffer.compare(held.message.bytes, bytes) === 0) return undefined;
     const alertsSince = Object.fromEntries(held?.alerts.map(({ id, since }) => [id, since]) ?? []);
-    const message = { bytes, receivedAt: Math.floor(this.clock.now() / 1000), alertsSince };
-    return this.setMessage(source, message) ? message : undefined;
+    const lastMatching = held?.message.lastMatching ?? held?.message.bytes;
+    const message = { bytes, receivedAt: Math.floor(this.clock.now() / 1000), alertsSince, lastMatching };
+    return this.setMessage(source, message) ? this.#readings[source]?.message : undefined;
   }
 
   /** Replaces all that the source said, unless this is older. An unusable one throws, and changes nothing. */
@@ -106,7 +107,7 @@ export class Snapshots {
   }
 
   #isFresh(reading: Reading | undefined): boolean {
-    if (!reading || reading.matchedShare < 0.5) return false;
+    if (!reading || !matchesTimetable(reading)) return false;
     return this.clock.now() / 1000 - reading.timestamp <= this.live.staleSeconds;
   }
 

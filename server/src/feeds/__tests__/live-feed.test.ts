@@ -51,6 +51,15 @@ test('failed polls change nothing, and what was known outlasts going stale and a
   expect(lines.join() + (await stored(server)).source).not.toContain('live.pb');
 });
 
+test('a cancellation outlasts a feed that has turned to another timetable, across a restart too', async () => {
+  const server = await serverForTest({ timetable });
+  await server.publish(cancelled('IC2'));
+  await server.publish(delayed('renumbered', 5));
+  await untilStored(server, 'renumbered');
+  await server.restart();
+  expect(times(server)).toEqual(['? ?', 'x x']);
+});
+
 test('a second process follows the first without asking the provider, until it has to take over', async () => {
   const first = await serverForTest({ timetable, settings: { GTFS_RT_POLL_SECONDS: '3600' } });
   await untilStored(first, '2.0');

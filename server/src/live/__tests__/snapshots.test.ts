@@ -131,6 +131,17 @@ describe('a feed whose updates match no run', () => {
     expect([state(), times()[1]]).toEqual([expected, expected === 'live' ? '09:05 09:35' : '? ?']);
   });
 
+  test('withdraws no cancellation until it matches again', () => {
+    const { send, times, state } = twoSources();
+    send(0, [delayed('IC1', 5), cancelled('IC2')]);
+    send(0, strangers());
+    send(0, strangers({ state: 'CANCELED' }));
+    expect([times(), state()]).toEqual([['? ? ?', 'x x'], 'stale']);
+    send(0, [delayed('IC1', 5)]);
+    send(0, strangers());
+    expect(times()).toEqual(['? ? ?', '? ?']);
+  });
+
   test('is not stale at night, when only the buses that we drop are running', () => {
     const { send, state } = twoSources();
     send(0, [delayed('T1', 1), ...strangers({ routeId: 'T' })]);
