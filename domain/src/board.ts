@@ -8,6 +8,7 @@ const BoardRow = RunLabel.extend({
   stationId: z.string(),
   plannedTime: Instant,
   expectedTime: Instant.optional(),
+  /** Negative for a train that is early, and 0 without an expected time. */
   delayMin: z.int(),
 });
 

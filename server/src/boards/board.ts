@@ -1,12 +1,11 @@
 import type { Arrival, ArrivalBoard, Departure, DepartureBoard } from '@perron/domain/board';
-import { delayMinutes } from '@perron/domain/delay';
+import { minutesOffPlan } from '@perron/domain/delay';
 import { LIMITS } from '@perron/domain/limits';
 import { instantAt } from '../live/instants';
 import { RunView } from '../live/run-view';
 import type { Snapshot } from '../live/snapshot';
 import { DAY_SECONDS, dayOrigin } from '../timetable/calendar';
 import { ALIGHTS, BOARDS } from '../timetable/timetable';
-import { oncePerTrain } from './coupled-trains';
 import { stationCalls, type BoardEvent, type StationCall } from './station-calls';
 import { farEnd } from './far-end';
 
@@ -22,13 +21,13 @@ function rowOf(snapshot: Snapshot, call: StationCall, event: BoardEvent) {
   if (planned === undefined) return undefined;
 
   const plannedTime = view.plannedTime(position, event);
-  const cancelled = view.isCancelled(position) || actual === undefined;
+  const cancelled = view.isCancelled(position);
   const expectedTime = cancelled ? undefined : view.expectedTime(position, event);
   const row = Object.assign(view.label(position), view.platforms(position), {
     stationId: view.station(position).id,
     plannedTime,
     expectedTime,
-    delayMin: delayMinutes(call.time * 1000, expectedTime) ?? 0,
+    delayMin: expectedTime ? minutesOffPlan(call.time * 1000, expectedTime) : 0,
     cancelled,
   });
   return { row, plannedEnd: planned, earlyEnd: cancelled || actual === planned ? undefined : actual };
@@ -57,7 +56,7 @@ function boardOf<Row extends Departure | Arrival>(
   const rows = stationCalls(snapshot, station, event, from, until)
     .map((call) => describe(snapshot, call))
     .filter((row) => row !== undefined);
-  if (rows.length > 0) return { rows: oncePerTrain(rows) };
+  if (rows.length > 0) return { rows };
 
   const first = Math.max(until, dayOrigin(plan, plan.firstDay));
   const last = Math.min(

@@ -6,7 +6,8 @@ import { ALIGHTS, BOARDS } from '../timetable/timetable';
 /** The name of the furthest station to or from which one can ride, as planned and as it now stands. */
 interface FarEnd {
   planned?: string;
-  actual?: string;
+  /** This very station, when all beyond it are cancelled. */
+  actual: string;
 }
 
 export function farEnd(snapshot: Snapshot, start: RunView, position: number, way: Way): FarEnd {
@@ -24,5 +25,5 @@ export function farEnd(snapshot: Snapshot, start: RunView, position: number, way
       if (isReached && !view.isSkipped(at)) return { planned, actual: view.station(at).name };
     }
   }
-  return { planned, actual: undefined };
+  return { planned, actual: start.station(position).name };
 }

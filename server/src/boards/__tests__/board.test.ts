@@ -90,7 +90,15 @@ test('a train that is cut short says where it now ends or starts', () => {
   expect(arrivals('Cedar', { updates: [skips('IC2', 1)] })).toMatchObject([
     { origin: 'Alder', startsAt: 'Birch' },
   ]);
-  expect(trips(departures('Alder', { updates: [skips('IC2', 2, 3)] }))).toBe('(IC2) IC3');
+});
+
+test('skipped calls are cancelled there only, even when they are all that is left', () => {
+  const [row] = departures('Alder', { updates: [skips('IC2', 2, 3)] });
+  expect(row).toMatchObject({ tripId: 'IC2', cancelled: false, endsAt: 'Alder' });
+});
+
+test('the delay of an early train is rounded down too', () => {
+  expect(departures('Alder', { updates: [delayed('IC2', -1.5)] })[0].delayMin).toBe(-2);
 });
 
 test('an extra train takes its place by time', () => {
@@ -114,11 +122,8 @@ test('an empty board names the next train that runs, however far off', () => {
   expect([next('Alder'), next('Beach', { day: '2026-08-02' })]).toEqual([undefined, undefined]);
 });
 
-test('the portions of a coupled train share a row where they read alike', () => {
-  expect(departures('Junction', { updates: [delayed('front', 4)] })).toMatchObject([
-    { routeName: 'IC 738', delayMin: 4, platformPlanned: '3' },
-  ]);
-  expect(arrivals('Junction').map(({ origin }) => origin)).toEqual(['Ivy', 'Larch']);
+test('the portions of a coupled train each have their row', () => {
+  expect(trips(departures('Junction'))).toBe('front rear');
 });
 
 describe('a train of several trips', () => {

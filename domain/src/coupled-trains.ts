@@ -1,4 +1,4 @@
-import type { Arrival, Departure } from '@perron/domain/board';
+import type { Arrival, Departure } from './board';
 
 type Row = Departure & Partial<Arrival>;
 
@@ -6,6 +6,7 @@ const SHOWN = ['routeName', 'headsign', 'origin', 'cancelled', 'endsAt', 'starts
 
 /** Without a train number, two rows that read alike may still be two trains. */
 const readAlike = (a: Row, b: Row) =>
+  a.plannedTime === b.plannedTime &&
   a.routeName !== a.trainType &&
   SHOWN.every((field) => a[field] === b[field]) &&
   (a.platformPlanned ?? b.platformPlanned) === (b.platformPlanned ?? a.platformPlanned);
@@ -14,14 +15,13 @@ const readAlike = (a: Row, b: Row) =>
 export function oncePerTrain<Each extends Row>(rows: Each[]): Each[] {
   const kept: Each[] = [];
   for (const row of rows) {
-    let index = kept.length - 1;
-    while (index >= 0 && kept[index].plannedTime === row.plannedTime && !readAlike(kept[index], row)) index--;
-    if (index < 0 || kept[index].plannedTime !== row.plannedTime) {
+    const index = kept.findIndex((other) => readAlike(other, row));
+    const twin = kept[index];
+    if (!twin) {
       kept.push(row);
       continue;
     }
-    const [main, other] =
-      row.expectedTime && !kept[index].expectedTime ? [row, kept[index]] : [kept[index], row];
+    const [main, other] = row.expectedTime && !twin.expectedTime ? [row, twin] : [twin, row];
     kept[index] = {
       ...main,
       platformPlanned: main.platformPlanned ?? other.platformPlanned,
