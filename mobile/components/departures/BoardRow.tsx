@@ -20,7 +20,7 @@ interface Props {
 export const BoardRow = memo(function BoardRow({ train, timeZone, old, words }: Props) {
   const { t } = words;
   const { narrow } = useRoom();
-  const { timing, delayMin, place, shortened, spoken } = trainWords(train, timeZone, words);
+  const { timing, delayMin, place, shortened, spoken } = trainWords(train, timeZone, old, words);
   const { cancelled } = train;
   const platform = !cancelled && <PlatformSign platforms={train} />;
 
@@ -39,7 +39,7 @@ export const BoardRow = memo(function BoardRow({ train, timeZone, old, words }: 
         ) : null}
         <Row>
           {train.kind !== 'train' && <Icon name={RIDE_ICONS[train.kind]} size="medium" />}
-          <Text variant="small" color="muted" style={styles.service}>
+          <Text variant="small" color={cancelled ? 'muted' : 'ink'} style={styles.service}>
             {words.service(train)}
           </Text>
           <StatusTag delayMin={delayMin} cancelled={cancelled} usual={old ? 'hidden' : 'plain'} />

@@ -3,7 +3,7 @@ import { BOARD_SIDES, useBoard, type BoardSide } from '../../lib/departures/use-
 import { chooseSide } from '../../lib/departures/use-board-choice';
 import { useStations } from '../../lib/stations/use-stations';
 import { useRoom } from '../../lib/use-room';
-import { Chip, FreshnessNotice, Screen, SegmentedControl, ZoneNotice } from '../ui';
+import { FreshnessNotice, Screen, SegmentedControl, ZoneNotice } from '../ui';
 import { BoardHeading } from './BoardHeading';
 import { BoardList } from './BoardList';
 import { MapButton } from './MapButton';
@@ -24,14 +24,7 @@ export function BoardScreen({ stationId, side, onSearch }: Props) {
 
   const station = (
     <>
-      <StationChips scroll>
-        <Chip
-          icon="magnify"
-          label={t('departures.search')}
-          aria-label={t('common.stationSearch.title')}
-          onPress={onSearch}
-        />
-      </StationChips>
+      <StationChips onSearch={onSearch} />
       <BoardHeading stationId={stationId} board={board} />
     </>
   );

@@ -1,6 +1,8 @@
 import type { Place } from '@perron/domain/place';
-import { useMemo, type PropsWithChildren } from 'react';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { chooseStation } from '../../lib/departures/use-board-choice';
+import { useFavourites } from '../../lib/favourites/use-favourites';
 import { useFormat } from '../../lib/format/use-format';
 import { nearestStations } from '../../lib/location/nearest-stations';
 import { usePosition } from '../../lib/location/use-position';
@@ -10,8 +12,10 @@ import { Chip, ChipRow } from '../ui';
 
 const NEARBY = 3;
 
-/** After its children: the nearest station, the favourites, and the other stations nearby. */
-export function StationChips({ scroll, children }: PropsWithChildren<{ scroll?: boolean }>) {
+/** The nearest station, the favourites, and the other stations nearby. With `onSearch`, on one line after Search. */
+export function StationChips({ onSearch }: { onSearch?(): void }) {
+  const { t } = useTranslation();
+  const favourites = useFavourites().all;
   const format = useFormat();
   const { all, nameOf } = useStations();
   const { position } = usePosition();
@@ -33,8 +37,15 @@ export function StationChips({ scroll, children }: PropsWithChildren<{ scroll?: 
   ));
 
   return (
-    <ChipRow scroll={scroll}>
-      {children}
+    <ChipRow scroll={onSearch !== undefined}>
+      {onSearch && (
+        <Chip
+          icon="magnify"
+          label={t(nearest || favourites.length > 0 ? 'departures.search' : 'common.stationSearch.title')}
+          aria-label={t('common.stationSearch.title')}
+          onPress={onSearch}
+        />
+      )}
       {nearest}
       <FavouriteChips onPick={choosePlace} />
       {further}

@@ -8,10 +8,10 @@ import { sentence } from '../../lib/format/formatter';
 import { useJourneyWords } from '../../lib/journey/journey-words';
 import { useStations } from '../../lib/stations/use-stations';
 import { space } from '../../lib/theme';
-import { Chip, ChipRow, FoldButton, Icon, Row, Spoken, Tag, Text, type IconName } from '../ui';
+import { FoldButton, Icon, Row, Spoken, Tag, Tappable, Text, type IconName } from '../ui';
 
 /** Feeds send advice of several pages, and works on dozens of nights. */
-const FOLDED = { adviceLength: 280, lines: 4, periods: 2 };
+const FOLDED = { adviceLength: 280, lines: 4, periods: 2, stations: 2 };
 
 interface Props {
   disruption: Disruption;
@@ -31,6 +31,7 @@ export function DisruptionDetails({ disruption, affectsTrip, nowMs, onOpenStatio
   const general = kind === 'disruption' && isGeneralNotice(disruption) && !mayNotRun;
   const label = t(`disruptions.kind.${general ? 'general' : kind}`);
   const stations = affectedStationIds.flatMap((id) => byId(id) ?? []);
+  const manyStations = stations.length > FOLDED.stations;
   const allPeriods = periodsOf(disruption);
   const periods = allPeriods
     .slice(0, whole ? undefined : FOLDED.periods)
@@ -77,7 +78,7 @@ export function DisruptionDetails({ disruption, affectsTrip, nowMs, onOpenStatio
         {(longAdvice || allPeriods.length > FOLDED.periods) && (
           <FoldButton label={t('disruptions.readAll')} unfolded={whole} onChange={setWhole} />
         )}
-        {stations.length > 0 && (
+        {manyStations && (
           <FoldButton
             label={t('disruptions.stations', { count: stations.length })}
             unfolded={withStations}
@@ -85,12 +86,17 @@ export function DisruptionDetails({ disruption, affectsTrip, nowMs, onOpenStatio
           />
         )}
       </Row>
-      {withStations && (
-        <ChipRow>
+      {(withStations || !manyStations) && (
+        <Row gap="md" style={styles.links}>
           {stations.map(({ id, name }) => (
-            <Chip key={id} label={nameOf(id, name)} onPress={() => onOpenStation(id)} />
+            <Tappable key={id} onPress={() => onOpenStation(id)} style={styles.station}>
+              <Text variant="smallLabel" color="link" style={styles.name}>
+                {nameOf(id, name)}
+              </Text>
+              <Icon name="chevron-right" color="link" size="small" />
+            </Tappable>
           ))}
-        </ChipRow>
+        </Row>
       )}
     </View>
   );
@@ -111,4 +117,7 @@ const styles = StyleSheet.create({
   facts: { gap: space.sm, paddingBottom: space.xs },
   line: { flexDirection: 'row', gap: space.sm },
   words: { flex: 1 },
+  links: { rowGap: 0 },
+  station: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  name: { flexShrink: 1 },
 });

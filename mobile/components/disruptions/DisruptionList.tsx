@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { DISRUPTION_TABS, listing, type DisruptionTab } from '../../lib/disruptions/listing';
 import { openStation } from '../../lib/navigation';
-import type { LiveQuery } from '../../lib/query/use-live-query';
+import { useIsOld, type LiveQuery } from '../../lib/query/use-live-query';
 import { useSavedJourneys } from '../../lib/saved/use-saved-trips';
 import { space } from '../../lib/theme';
 import { useNow } from '../../lib/use-now';
@@ -48,11 +48,14 @@ export function DisruptionList({ query }: { query: LiveQuery<Answer> }) {
   const { cards, hiddenNotices } = tabs[tab];
   const otherTab = tab === 'current' ? 'planned' : 'current';
 
-  // With no answer there is no count: "(0)" would read as an all-clear.
-  const options = DISRUPTION_TABS.map((value) => ({
-    value,
-    label: t(`disruptions.tabs.${value}`) + (all ? ` (${tabs[value].cards.length})` : ''),
-  }));
+  const stale = query.data?.live.state === 'stale';
+  const sure = !useIsOld(query) && all !== undefined && !stale;
+
+  const options = DISRUPTION_TABS.map((value) => {
+    const count = tabs[value].cards.length;
+    // "(0)" reads as an all-clear.
+    return { value, label: t(`disruptions.tabs.${value}`) + (sure || count > 0 ? ` (${count})` : '') };
+  });
 
   return (
     <FlatList
@@ -82,7 +85,7 @@ export function DisruptionList({ query }: { query: LiveQuery<Answer> }) {
               onChange={setFiltered}
             />
           </RowsCard>
-          {query.data?.live.state === 'stale' ? (
+          {stale ? (
             <Notice icon="access-point-off" text={t('disruptions.staleFeed')} />
           ) : (
             <UpdatedAt query={query} />

@@ -1,10 +1,10 @@
 import type { Call, RideKind } from '@perron/domain/trip';
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '../../lib/theme';
 import type { Progress } from '../../lib/trip/progress';
-import { Card, RailLine, RIDE_ICONS, Row, Tag, type Track } from '../ui';
+import { Card, RailLine, type Track } from '../ui';
+import { TrainMarker } from './TrainMarker';
 import { TripStop } from './TripStop';
 
 interface Props {
@@ -20,7 +20,6 @@ interface Props {
 }
 
 export function TripStops({ calls, kind, day, tapped, progress, old, onListLayout, onStopLayout }: Props) {
-  const { t } = useTranslation();
   const reached = progress?.position ?? 0;
   const lastServed = calls.findLastIndex(({ cancelled }) => !cancelled);
 
@@ -32,19 +31,18 @@ export function TripStops({ calls, kind, day, tapped, progress, old, onListLayou
   return (
     <Card style={styles.card} onLayout={onListLayout}>
       {calls.map((call, position) => {
+        const track = trackInto(position);
         const approached = position === reached && progress?.state === 'approaching';
         return (
           <Fragment key={position}>
-            {approached && (
-              <RailLine above="faded" below="ride">
-                <Row>
-                  <Tag
-                    tone={progress.live && !old ? 'accent' : 'neutral'}
-                    icon={RIDE_ICONS[kind]}
-                    label={t('departures.trip.here')}
-                  />
-                </Row>
-              </RailLine>
+            {approached ? (
+              <TrainMarker kind={kind} sure={progress.live && !old} />
+            ) : (
+              track && (
+                <RailLine above={track} below={track}>
+                  <View style={styles.between} />
+                </RailLine>
+              )
             )}
             <TripStop
               call={call}
@@ -53,7 +51,7 @@ export function TripStops({ calls, kind, day, tapped, progress, old, onListLayou
               tapped={position === tapped}
               end={position === 0 || position === calls.length - 1}
               passed={position < reached}
-              above={approached ? 'ride' : trackInto(position)}
+              above={approached ? 'ride' : track}
               below={trackInto(position + 1)}
               onLayout={position === tapped ? onStopLayout : undefined}
             />
@@ -64,4 +62,7 @@ export function TripStops({ calls, kind, day, tapped, progress, old, onListLayou
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 0, paddingVertical: space.sm } });
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: space.sm },
+  between: { height: space.xs },
+});

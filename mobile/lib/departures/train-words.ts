@@ -1,4 +1,4 @@
-import { delayMinutes } from '@perron/domain/delay';
+import { delayMinutes, punctuality } from '@perron/domain/delay';
 import { sentence } from '../format/formatter';
 import type { JourneyWords } from '../journey/journey-words';
 import type { BoardTrain } from './use-board';
@@ -7,10 +7,13 @@ import type { BoardTrain } from './use-board';
 export function trainWords(
   train: BoardTrain,
   timeZone: string,
+  old: boolean,
   { t, format, service, translated }: JourneyWords,
 ) {
   const { origin, endsAt, startsAt, cancelled } = train;
   const timing = { planned: train.plannedTime, expected: train.expectedTime, cancelled };
+  // The row's own `delayMin` is 0 also when nothing is known.
+  const delayMin = delayMinutes(timing.planned, timing.expected);
   const place = translated(origin ?? train.headsign);
   const shortened = endsAt
     ? t('departures.endsAt', { place: translated(endsAt) })
@@ -18,8 +21,7 @@ export function trainWords(
 
   return {
     timing,
-    // The row's own `delayMin` is 0 also when nothing is known.
-    delayMin: delayMinutes(timing.planned, timing.expected),
+    delayMin,
     place: origin ? t('departures.from', { place }) : place,
     shortened,
     spoken: sentence(
@@ -28,10 +30,11 @@ export function trainWords(
         service: service(train),
         place,
       }),
-      format.spokenStatus(timing, timeZone),
+      !(old && punctuality(delayMin) === 'on_time') && format.spokenStatus(timing, timeZone),
       !cancelled && format.spokenPlatform(train),
       shortened,
       train.extra && t('departures.spoken.extra'),
+      old && t('departures.spoken.old'),
     ),
   };
 }

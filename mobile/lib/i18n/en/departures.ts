@@ -16,6 +16,7 @@ export default {
     to: '{{time}} {{service}} to {{place}}',
     from: '{{time}} {{service}} from {{place}}',
     extra: 'extra service',
+    old: 'may be out of date',
   },
   empty: {
     departures: 'No departures in the next {{hours}} hours',

@@ -19,6 +19,7 @@ export default {
     to: '{{time}} {{service}} naar {{place}}',
     from: '{{time}} {{service}} uit {{place}}',
     extra: 'extra rit',
+    old: 'mogelijk verouderd',
   },
   empty: {
     departures: 'Geen vertrek in de komende {{hours}} uur',
