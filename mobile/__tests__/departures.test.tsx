@@ -1,5 +1,5 @@
 import { NO_ANSWER } from '@perron/dev-mobile/backend/memory-backend';
-import { backendWithBoards, departure, FRESH } from '@perron/dev-mobile/backend/sample-boards';
+import { backendWithBoards, departure, disruption, FRESH } from '@perron/dev-mobile/backend/sample-boards';
 import { at, SAMPLE_DAY } from '@perron/dev-mobile/backend/sample-network';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
@@ -75,6 +75,16 @@ test('on a slow network, yesterday’s board does not pass for today’s', async
 test('says so when the live feed is stale', async () => {
   await renderBoard({ departures: [departure('08:03', 'S 31', 'Elm')], live: { state: 'stale' } });
   expect(screen.getByText(/^Live data is unavailable/)).toBeOnTheScreen();
+});
+
+test('a disruption at the station stands above its trains, and lesser works do not', async () => {
+  const disruptions = [
+    disruption('Signal fault', ['alder']),
+    disruption('New roof', ['alder'], { kind: 'planned_work' }),
+  ];
+  const backend = backendWithBoards().on('GET /v1/disruptions', () => ({ ...FRESH, disruptions }));
+  await renderApp('/departures?station=alder', { backend });
+  expect(button('Disruption: Signal fault.')).toBeOnTheScreen();
 });
 
 test('a home that is an address opens the board of its nearest station', async () => {

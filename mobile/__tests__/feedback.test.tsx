@@ -3,9 +3,9 @@ import { sampleBackend } from '@perron/dev-mobile/backend/sample-backend';
 import { SAMPLE_NOW } from '@perron/dev-mobile/backend/sample-network';
 import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
-import { button } from './support/planning';
+import { button, press } from './support/planning';
 import { renderApp, setOnline } from './support/render-app';
-import { flip, press, type } from './support/saving';
+import { flip, type } from './support/saving';
 
 const SEND = 'POST /v1/feedback';
 const ADDRESS = 'Email address (optional)';

@@ -4,6 +4,7 @@ import { chooseSide } from '../../lib/departures/use-board-choice';
 import { useStations } from '../../lib/stations/use-stations';
 import { useRoom } from '../../lib/use-room';
 import { FreshnessNotice, Screen, SegmentedControl, ZoneNotice } from '../ui';
+import { BoardDisruptions } from './BoardDisruptions';
 import { BoardHeading } from './BoardHeading';
 import { BoardList } from './BoardList';
 import { MapButton } from './MapButton';
@@ -52,6 +53,7 @@ export function BoardScreen({ stationId, side, onSearch }: Props) {
           value={side}
           onChange={chooseSide}
         />
+        <BoardDisruptions stationId={stationId} />
         {data && <ZoneNotice zones={[timeZone]} at={data.updatedAt} />}
       </BoardList>
     </Screen>

@@ -8,10 +8,13 @@ import { sentence } from '../../lib/format/formatter';
 import { useJourneyWords } from '../../lib/journey/journey-words';
 import { useStations } from '../../lib/stations/use-stations';
 import { space } from '../../lib/theme';
+import { useRoom } from '../../lib/use-room';
 import { FoldButton, Icon, Row, Spoken, Tag, Tappable, Text, type IconName } from '../ui';
 
 /** Feeds send advice of several pages, and works on dozens of nights. */
 const FOLDED = { adviceLength: 280, lines: 4, periods: 2, stations: 2 };
+
+const GENERAL_LOOK = { tone: 'neutral', icon: 'information-outline' } as const;
 
 interface Props {
   disruption: Disruption;
@@ -24,12 +27,14 @@ export function DisruptionDetails({ disruption, affectsTrip, nowMs, onOpenStatio
   const words = useJourneyWords();
   const { t } = words;
   const { byId, nameOf, zoneOf } = useStations();
+  const { narrow } = useRoom();
   const [whole, setWhole] = useState(false);
   const [withStations, setWithStations] = useState(false);
 
   const { kind, title, route, advice, mayNotRun, affectedStationIds } = disruption;
   const general = kind === 'disruption' && isGeneralNotice(disruption) && !mayNotRun;
   const label = t(`disruptions.kind.${general ? 'general' : kind}`);
+  const { tone, icon } = general ? GENERAL_LOOK : SEVERITY_LOOKS[kind];
   const stations = affectedStationIds.flatMap((id) => byId(id) ?? []);
   const manyStations = stations.length > FOLDED.stations;
   const allPeriods = periodsOf(disruption);
@@ -56,10 +61,10 @@ export function DisruptionDetails({ disruption, affectsTrip, nowMs, onOpenStatio
     <View>
       <Spoken text={spoken} style={styles.facts}>
         <Row>
-          <Tag {...(general ? { icon: 'information-outline' } : SEVERITY_LOOKS[kind])} label={label} />
+          <Tag tone={tone} icon={narrow ? undefined : icon} label={label} />
           {affectsTrip && <Tag tone="accent" icon="bookmark" label={t('disruptions.affectsTrip')} />}
         </Row>
-        <Text variant="heading">{title}</Text>
+        <Text variant={narrow ? 'label' : 'heading'}>{title}</Text>
         {route ? <Line icon="map-marker-path" text={route} /> : null}
         <Line icon="calendar-clock-outline" text={periods.join('\n')} />
         {mayNotRun && <Line icon="close-circle-outline" text={t('disruptions.trainsMayNotRun')} />}

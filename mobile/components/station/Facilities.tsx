@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sentence } from '../../lib/format/formatter';
 import { space } from '../../lib/theme';
+import { useRoom } from '../../lib/use-room';
 import { RingedIcon, Spoken, Text, type IconName } from '../ui';
 import { StationSection } from './StationSection';
 
@@ -27,6 +28,7 @@ export function Facilities({ facilities }: { facilities: Facility[] }) {
 
 function FacilityGroup({ category, facilities }: { category: FacilityCategory; facilities: Facility[] }) {
   const name = useTranslation().t(`station.category.${category}`);
+  const { narrow } = useRoom();
   const described = facilities.filter(({ description, location }) => description || location);
   const spoken = [
     sentence(name),
@@ -34,7 +36,7 @@ function FacilityGroup({ category, facilities }: { category: FacilityCategory; f
   ];
   return (
     <Spoken text={spoken.join(' ')} style={styles.group}>
-      <RingedIcon name={ICONS[category]} />
+      {!narrow && <RingedIcon name={ICONS[category]} />}
       <View style={styles.words}>
         <Text variant="label">{name}</Text>
         {described.map(({ id, description, location }, index) => (

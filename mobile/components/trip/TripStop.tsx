@@ -18,11 +18,13 @@ interface Props extends Pick<ViewProps, 'onLayout'> {
   tapped: boolean;
   end: boolean;
   passed: boolean;
+  /** The first stop without a live time after one that has it. It must not seem to have made up the delay. */
+  liveEnds: boolean;
   above?: Track;
   below?: Track;
 }
 
-export function TripStop({ call, day, old, tapped, end, passed, above, below, onLayout }: Props) {
+export function TripStop({ call, day, old, tapped, end, passed, liveEnds, above, below, onLayout }: Props) {
   const styles = useStyles();
   const words = useJourneyWords();
   const [stop] = stopsBetween([call]);
@@ -30,6 +32,7 @@ export function TripStop({ call, day, old, tapped, end, passed, above, below, on
 
   const { cancelled, plannedArr, expectedArr } = call;
   const timeZone = words.zone(stop);
+  const tagged = tapped || cancelled || liveEnds;
   const minor = !tapped && !end;
   const arrival = shownMoment(plannedArr ? { planned: plannedArr, expected: expectedArr } : stop);
   const waitMs = cancelled ? 0 : toMs(shownMoment(stop)) - toMs(arrival);
@@ -55,13 +58,13 @@ export function TripStop({ call, day, old, tapped, end, passed, above, below, on
           stationId={call.stationId}
           name={call.name}
           spoken={spoken.filter(Boolean).join(' ')}
-          variant={minor ? 'body' : 'label'}
+          variant={minor ? 'small' : 'label'}
           color={passed || cancelled ? 'muted' : 'ink'}
           struck={cancelled}
         />
-        {(tapped || cancelled || arrives) && (
+        {(tagged || arrives) && (
           <Row style={styles.underName}>
-            {(tapped || cancelled) && (
+            {tagged && (
               <StatusTag
                 delayMin={delayMinutes(stop.planned, stop.expected)}
                 cancelled={cancelled}

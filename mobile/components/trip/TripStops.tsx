@@ -2,7 +2,7 @@ import type { Call, RideKind } from '@perron/domain/trip';
 import { Fragment } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '../../lib/theme';
-import type { Progress } from '../../lib/trip/progress';
+import { hasLiveTimes, type Progress } from '../../lib/trip/progress';
 import { Card, RailLine, type Track } from '../ui';
 import { TrainMarker } from './TrainMarker';
 import { TripStop } from './TripStop';
@@ -50,6 +50,7 @@ export function TripStops({ calls, kind, day, tapped, progress, old, onListLayou
               old={old}
               tapped={position === tapped}
               end={position === 0 || position === calls.length - 1}
+              liveEnds={position >= reached && hasLiveTimes(calls[position - 1]) && !hasLiveTimes(call)}
               passed={position < reached}
               above={approached ? 'ride' : track}
               below={trackInto(position + 1)}

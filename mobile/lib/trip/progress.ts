@@ -11,6 +11,8 @@ export interface Progress {
   live: boolean;
 }
 
+export const hasLiveTimes = (call: Call | undefined) => Boolean(call?.expectedArr ?? call?.expectedDep);
+
 const arrivalOf = (call: Call) => call.expectedArr ?? call.plannedArr;
 const departureOf = (call: Call) => call.expectedDep ?? call.plannedDep;
 
@@ -23,7 +25,7 @@ export function progressOf(calls: Call[], nowMs: number): Progress | undefined {
   const served = calls.filter(({ cancelled }) => !cancelled);
   const call = served.find((each) => !hasLeft(each, nowMs)) ?? served.at(-1);
   if (!call) return undefined;
-  const where = { call, position: calls.indexOf(call), live: Boolean(call.expectedArr ?? call.expectedDep) };
+  const where = { call, position: calls.indexOf(call), live: hasLiveTimes(call) };
   if (call === served[0] && !hasLeft(call, nowMs)) return { ...where, state: 'waiting' };
   if (toMs(arrivalOf(call) ?? departureOf(call) ?? 0) > nowMs) return { ...where, state: 'approaching' };
   return { ...where, state: call === served.at(-1) ? 'arrived' : 'standing' };

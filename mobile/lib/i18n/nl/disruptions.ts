@@ -2,7 +2,7 @@ import type en from '../en/disruptions';
 import type { Wording } from '../wording';
 
 export default {
-  tabs: { current: 'Actueel', planned: 'Werkzaamheden' },
+  tabs: { current: 'Actueel', planned: 'Gepland werk' },
   kind: {
     disruption: 'Storing',
     planned_work: 'Werkzaamheden',
