@@ -1,6 +1,6 @@
 import { isRide, type Journey, type Leg, type Ride } from './journey';
 import { changeBetween, outerLegs, ridesOf } from './journey-state';
-import { clockTime, daysBetween, localDay, localMoment, MINUTE_MS, shiftDay, toInstant, toMs } from './time';
+import { daysBetween, localDay, localMoment, shiftDay, toInstant, toMs } from './time';
 
 const NOTHING_LIVE = { expectedDep: undefined, expectedArr: undefined, cancelled: false };
 
@@ -8,15 +8,9 @@ const NOTHING_LIVE = { expectedDep: undefined, expectedArr: undefined, cancelled
 export const dayOfJourney = (journey: Journey, timeZone: string) =>
   localDay(journey.plannedDeparture, timeZone);
 
-/** Not a multiple of 24 hours when the clocks change in between. */
-function msUntilSameTime(instant: string, days: number, timeZone: string): number {
-  const then = localMoment(
-    shiftDay(localDay(instant, timeZone), days),
-    clockTime(instant, timeZone),
-    timeZone,
-  );
-  return then - toMs(instant) + (toMs(instant) % MINUTE_MS);
-}
+/** Timetables count from noon, so this keeps a train's local times when the clocks change in between. */
+const msBetweenNoons = (day: string, days: number, timeZone: string) =>
+  localMoment(shiftDay(day, days), '12:00', timeZone) - localMoment(day, '12:00', timeZone);
 
 /** One day's retiming says nothing of the next. */
 export const usualTimes = ({ timetableChange: change, plannedDep, plannedArr }: Ride) =>
@@ -28,7 +22,7 @@ const later = (instant: string, ms: number) => toInstant(toMs(instant) + ms);
 
 function movedRide(ride: Ride, days: number, timeZone: string): Ride {
   const usual = usualTimes(ride);
-  const ms = msUntilSameTime(usual.plannedDep, days, timeZone);
+  const ms = msBetweenNoons(ride.serviceDate, days, timeZone);
   return {
     ...ride,
     ...NOTHING_LIVE,
@@ -38,6 +32,7 @@ function movedRide(ride: Ride, days: number, timeZone: string): Ride {
     platformActual: undefined,
     arrivalPlatformActual: undefined,
     joinSkipped: undefined,
+    extra: undefined,
     disruptionIds: undefined,
     timetableChange: undefined,
     stops: ride.stops.map((stop) => ({
@@ -50,7 +45,8 @@ function movedRide(ride: Ride, days: number, timeZone: string): Ride {
   };
 }
 
-function movedLegs(legs: Leg[], days: number, timeZone: string): Leg[] {
+/** The legs so many days later, as first planned and with nothing of their own day's live data. */
+export function movedLegs(legs: Leg[], days: number, timeZone: string): Leg[] {
   const msMoved = (ride: Ride, end: 'plannedDep' | 'plannedArr') =>
     toMs(movedRide(ride, days, timeZone)[end]) - toMs(ride[end]);
 
@@ -58,7 +54,9 @@ function movedLegs(legs: Leg[], days: number, timeZone: string): Leg[] {
   function msOfWalk(walk: Leg, index: number) {
     const [before, first] = [legs.slice(0, index).findLast(isRide), legs.find(isRide)];
     if (before) return msMoved(before, 'plannedArr');
-    return first ? msMoved(first, 'plannedDep') : msUntilSameTime(walk.plannedDep, days, timeZone);
+    return first
+      ? msMoved(first, 'plannedDep')
+      : msBetweenNoons(localDay(walk.plannedDep, timeZone), days, timeZone);
   }
 
   return legs.map((leg, index) => {

@@ -54,7 +54,3 @@ export const PlanB = z.object({
   lastOfDay: z.boolean(),
 });
 export type PlanB = z.infer<typeof PlanB>;
-
-/** Asks for a journey's trains on another day, at the same local times. */
-export const RepeatRequest = z.object({ journey: Journey, date: Day });
-export type RepeatRequest = z.infer<typeof RepeatRequest>;

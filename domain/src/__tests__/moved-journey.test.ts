@@ -7,7 +7,7 @@ const leg = (kind: string, plannedDep: string, plannedArr: string, more = {}) =>
   kind,
   fromPlace: place('Alder'),
   toPlace: place('Birch'),
-  serviceDate: '2026-10-23',
+  serviceDate: plannedDep.slice(0, 10),
   plannedDep,
   plannedArr,
   stops: [],
@@ -32,6 +32,13 @@ test('keeps its local times when the clocks go back', () => {
 test('a train after midnight keeps belonging to the service day before', () => {
   const night = journey([leg('train', '2026-10-23T22:30:00Z', '2026-10-23T23:00:00Z')]);
   expect(movedToDay(night, '2026-10-31', ZONE).legs[0].serviceDate).toBe('2026-10-30');
+});
+
+test('a night train stays the same train on the night that the clocks change', () => {
+  const night = journey([
+    leg('train', '2026-10-24T02:00:00Z', '2026-10-24T03:00:00Z', { serviceDate: '2026-10-23' }),
+  ]);
+  expect(movedToDay(night, '2026-10-25', ZONE).plannedDeparture).toBe('2026-10-25T02:00:00Z');
 });
 
 test("leaves behind that day's delay, cancellation, platform and retiming, with the walk that followed it", () => {

@@ -4,7 +4,6 @@ import type { Context, Feature } from '../feature';
 import { callerLanguages } from '../http/caller';
 import { endpoint } from '../http/endpoint';
 import { refreshJourney } from './refresh';
-import { repeatEndpoint } from './repeat-endpoint';
 
 export const journeysFeature = ({ snapshots, clock }: Context): Feature => ({
   endpoints: [
@@ -23,6 +22,5 @@ export const journeysFeature = ({ snapshots, clock }: Context): Feature => ({
         return { journeys, disruptions, live: snapshot.live };
       },
     ),
-    repeatEndpoint({ snapshots, clock }),
   ],
 });

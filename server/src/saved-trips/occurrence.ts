@@ -3,11 +3,11 @@ import { outerLegs, ridesOf } from '@perron/domain/journey-state';
 import { dayOfJourney } from '@perron/domain/moved-journey';
 import type { Place } from '@perron/domain/place';
 import { isRepeating, nextTravelDay } from '@perron/domain/repeats';
-import { localDay, shiftDay } from '@perron/domain/time';
+import { daysBetween, localDay, shiftDay } from '@perron/domain/time';
 import { isGone, timetableMark } from '@perron/domain/trip-news';
 import { watchedFromMs, watchedUntilMs } from '@perron/domain/watching';
 import { lastKnownJourney } from '../journeys/last-known';
-import { journeyOnDay } from '../journeys/on-day';
+import { journeyDaysLater } from '../journeys/days-later';
 import type { Snapshot } from '../live/snapshot';
 import { findStation } from '../timetable/lookup';
 import type { Timetable } from '../timetable/timetable';
@@ -63,7 +63,8 @@ export function onItsNextDay<Trip extends Omit<StoredTrip, 'ref'>>(
   for (;;) {
     const day = nextTravelDay(trip.repetition, savedDay, trip.fromDay) ?? trip.day;
     if (day !== trip.day) {
-      const journey = day === savedDay ? original : journeyOnDay(snapshot, original, day, nowMs);
+      const journey =
+        day === savedDay ? original : journeyDaysLater(snapshot, original, daysBetween(savedDay, day), nowMs);
       // What this timetable has in store for that day can wait until the evening before.
       trip = { ...trip, ...occurrence(journey, day), original, planVersion: plan.version, checkedAtMs: null };
     }
