@@ -2,13 +2,15 @@ import { punctuality } from './delay';
 import type { Journey, Ride } from './journey';
 import { arrivalMs, departureMs, journeyDelayMin, ridesOf } from './journey-state';
 import type { PushData } from './saved-trip';
-import { clockTime, MINUTE_MS } from './time';
+import { clockTime, MINUTE_MS, toMs } from './time';
 
 const DELAY_STEP_MIN = 5;
 
 /** What an account has been told about a journey. Rides and changes are known by their index. */
 export interface Told {
   delayMin?: number;
+  /** The ride that had that delay. */
+  lateRide?: number;
   cancelled?: number[];
   /** The check that first found the cancellation left out of the feed. */
   omittedIn?: number;
@@ -41,7 +43,7 @@ export interface Interest {
 export type News =
   | { reason: 'cancelled' | 'reinstated'; ride: number }
   | { reason: 'platform'; ride: number; platform: string; former: string }
-  | { reason: 'delay'; delayMin: number; isOver: boolean }
+  | { reason: 'delay'; ride: number; delayMin: number; isOver: boolean }
   | { reason: 'missed_change' | 'timetable' | 'works' };
 
 interface Finding {
@@ -64,16 +66,16 @@ export function sight(
   check: { id: number; nowMs: number; timeZone: string; hasWorks: boolean; feedWord(ride: number): FeedWord },
 ) {
   const rides = ridesOf(journey);
+  const isMissed = (change: number) =>
+    journey.changes[change]?.state === 'missed' && !rides[change]?.cancelled && !rides[change + 1]?.cancelled;
   // Feeds drop the calls that a train has left, so a change that was made can look missed afterwards.
-  const missedChange = rides.findIndex(
-    (ride, index) => journey.changes[index]?.state === 'missed' && arrivalMs(ride) >= check.nowMs,
-  );
+  const missedChange = rides.findIndex((ride, index) => isMissed(index) && arrivalMs(ride) >= check.nowMs);
   return {
     ...check,
     journey,
     rides,
     missedChange: missedChange < 0 ? undefined : missedChange,
-    delayMin: journeyDelayMin(journey, check.nowMs),
+    delaysMin: rides.map((ride) => journeyDelayMin({ legs: [ride] }, check.nowMs)),
     mark: timetableMark(rides, check.timeZone),
   };
 }
@@ -112,18 +114,26 @@ function timetableChange({ mark }: Sighting, told: Told, { familiarMark }: Inter
   return known.includes(mark) ? {} : { news: [{ reason: 'timetable' }], told: { timetable: mark } };
 }
 
-function missedConnection({ missedChange: change }: Sighting, { missed = [] }: Told): Finding {
+/** A ride that was told as cancelled stays off until it is told as running again. */
+const isOff = ({ rides }: Sighting, { cancelled = [] }: Told, ride: number) =>
+  rides[ride]?.cancelled === true || cancelled.includes(ride);
+
+function missedConnection(sighting: Sighting, told: Told): Finding {
+  const [change, missed] = [sighting.missedChange, told.missed ?? []];
   if (change === undefined || missed.includes(change)) return {};
+  if (isOff(sighting, told, change) || isOff(sighting, told, change + 1)) return {};
   return { news: [{ reason: 'missed_change' }], told: { missed: [...missed, change] } };
 }
 
-function platformChanges({ rides, nowMs, feedWord }: Sighting, told: Told): Finding {
+function platformChanges(sighting: Sighting, told: Told): Finding {
+  const { rides, nowMs, feedWord } = sighting;
   const news: News[] = [];
   let { platforms } = told;
   rides.forEach((ride, index) => {
     const former = platforms?.[index] ?? ride.platformPlanned;
     const platform = ride.platformActual ?? ride.platformPlanned;
     if (platform === undefined || platform === former || departureMs(ride) < nowMs) return;
+    if (isOff(sighting, told, index)) return;
     // Losing live data does not move a train back.
     if (platform === ride.platformPlanned && feedWord(index) !== 'updated') return;
     platforms = { ...platforms, [index]: platform };
@@ -132,17 +142,25 @@ function platformChanges({ rides, nowMs, feedWord }: Sighting, told: Told): Find
   return platforms === told.platforms ? {} : { news, told: { platforms } };
 }
 
-function delayChange(
-  { delayMin }: Sighting,
-  { delayMin: lastMin }: Told,
-  { thresholdMin }: Interest,
-): Finding {
-  if (delayMin === undefined) return {};
+/** The ride whose delay was pushed is cancelled, or has lost its live data. Neither is catching up. */
+function isLateRideLost(sighting: Sighting, told: Told): boolean {
+  const { lateRide = -1, delayMin = 0 } = told;
+  const ride = sighting.rides[lateRide];
+  if (isOff(sighting, told, lateRide)) return true;
+  if (!ride || ride.expectedArr || sighting.delaysMin[lateRide] !== undefined) return false;
+  return toMs(ride.plannedArr) + delayMin * MINUTE_MS >= sighting.nowMs;
+}
+
+function delayChange(sighting: Sighting, told: Told, { thresholdMin }: Interest): Finding {
+  const delays = sighting.delaysMin.map((minutes = -1, ride) => (isOff(sighting, told, ride) ? -1 : minutes));
+  const [delayMin, lastMin] = [Math.max(...delays), told.delayMin];
+  if (delayMin < 0 || (delayMin < (lastMin ?? 0) && isLateRideLost(sighting, told))) return {};
   const reachesThreshold = delayMin >= thresholdMin && (lastMin ?? 0) < thresholdMin;
   const hasMoved = lastMin !== undefined && Math.abs(delayMin - lastMin) >= DELAY_STEP_MIN;
   if (!reachesThreshold && !hasMoved) return {};
   const isOver = delayMin < thresholdMin && punctuality(delayMin) === 'on_time';
-  return { news: [{ reason: 'delay', delayMin, isOver }], told: { delayMin } };
+  const ride = delays.indexOf(delayMin);
+  return { news: [{ reason: 'delay', ride, delayMin, isOver }], told: { delayMin, lateRide: ride } };
 }
 
 const plannedWorks = ({ hasWorks }: Sighting, told: Told): Finding =>
@@ -164,11 +182,8 @@ export function newsFor(sighting: Sighting, before: Told, interest: Interest): {
   const { watched, evening, imported } = interest;
   if (watched || evening) look(cancellation);
   if (watched || evening || imported) look(timetableChange);
-  // Nobody is on a journey that is off, so its other trains are no news.
-  if (!told.cancelled && !sighting.rides.some(isGone)) {
-    if (watched || news.length > 0) look(missedConnection);
-    if (watched) [platformChanges, delayChange].forEach(look);
-  }
+  if (watched || news.length > 0) look(missedConnection);
+  if (watched) [platformChanges, delayChange].forEach(look);
   if (evening) look(plannedWorks);
   return { news, told };
 }

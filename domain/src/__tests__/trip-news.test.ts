@@ -58,6 +58,24 @@ describe('a delay', () => {
     expect(pushesFor([{ now: '08:40', late: 8, second: { late: 0 } }])).toBe('-');
   });
 
+  test('is not over when the late train loses its live data, however punctual the other is', () => {
+    const second = { late: 0 };
+    const steps = [
+      { late: 11, second },
+      { second },
+      { now: '08:35', second },
+      { now: '08:36', late: 12, second },
+    ];
+    expect(pushesFor(steps)).toBe('delay - - -');
+    expect(pushesFor([{ late: 11, second }, { second }, { second: { late: 16 } }])).toBe('delay - delay');
+    expect(
+      pushesFor([
+        { late: 11, second },
+        { now: '08:42', second },
+      ]),
+    ).toBe('delay delay');
+  });
+
   test('stays under its threshold after a push about something else', () => {
     expect(pushesFor([{ platformActual: '6' }, { platformActual: '6', late: 7 }], { thresholdMin: 10 })).toBe(
       'platform -',
@@ -80,7 +98,16 @@ describe('a cancellation', () => {
       [off, { ...off, second: off }, { second: off }],
       'cancelled cancelled -',
     ],
-    ['silences the other trains', [off, { ...off, second: { late: 9, platformActual: '6' } }], 'cancelled -'],
+    [
+      'leaves the other trains their news',
+      [{ second: off }, { second: off, platformActual: '6' }, { second: off, platformActual: '6', late: 20 }],
+      'cancelled platform delay',
+    ],
+    [
+      'silences its own train',
+      [off, { ...off, late: 9, platformActual: '6' }, { now: '08:25', late: 20 }],
+      'cancelled - -',
+    ],
     ['of a ride that lies behind is no news', [{ ...off, now: '08:40' }], '-'],
     [
       'of a late train counts past its planned arrival',

@@ -7,7 +7,7 @@ import {
   ridesOf,
 } from '@perron/domain/journey-state';
 import { localDay } from '@perron/domain/time';
-import type { News } from '@perron/domain/trip-news';
+import { isGone, type News } from '@perron/domain/trip-news';
 import type { Voice } from './voice';
 
 function takeInstead(voice: Voice, lost: Ride, wayOn: Journey): string {
@@ -28,18 +28,24 @@ function takeInstead(voice: Voice, lost: Ride, wayOn: Journey): string {
   return say.take(isSameDay ? leaves : say.onDay(leaves, date(leavesMs)), arrives, spot);
 }
 
-/** What to do about it, if anything. */
+/** What to do, if anything. It repeats what is wrong, since each push replaces the one before on the phone. */
 export function advice(voice: Voice, news: News[], wayOn: Journey | undefined): string[] {
-  const { say, rides, missedChange, name } = voice;
-  const isJustCancelled = (index: number) =>
-    news.some((item) => item.reason === 'cancelled' && item.ride === index);
+  const { say, rides, missedChange, name, train } = voice;
+  const isNews = (reason: News['reason']) => news.some((item) => item.reason === reason);
+  const isJustTold = (ride: Ride) =>
+    isGone(ride)
+      ? isNews('timetable')
+      : news.some((item) => item.reason === 'cancelled' && rides[item.ride] === ride);
   const cancelled = rides.find(
-    (ride, index) => isJustCancelled(index) || (ride.cancelled && arrivalMs(ride) > voice.nowMs),
+    (ride) => ride.cancelled && (isJustTold(ride) || arrivalMs(ride) > voice.nowMs),
   );
   const instead = (lost: Ride, otherwise: string) => (wayOn ? takeInstead(voice, lost, wayOn) : otherwise);
-  if (cancelled) return [instead(cancelled, say.noWayOn)];
-  if (missedChange !== undefined) {
-    return [say.missed(name(rides[missedChange].toPlace)), instead(rides[missedChange + 1], say.noWayOn)];
-  }
-  return news.some(({ reason }) => reason === 'works') ? [instead(rides[0], say.checkFirst)] : [];
+
+  const lost = rides.find((ride, index) => ride === cancelled || index - 1 === missedChange);
+  if (!lost) return isNews('works') ? [instead(rides[0], say.checkFirst)] : [];
+  return [
+    ...(cancelled && !isJustTold(cancelled) ? [say.cancelled(train(cancelled))] : []),
+    ...(missedChange === undefined ? [] : [say.missed(name(rides[missedChange].toPlace))]),
+    instead(lost, say.noWayOn),
+  ];
 }

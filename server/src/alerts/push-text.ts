@@ -1,5 +1,5 @@
 import type { Journey } from '@perron/domain/journey';
-import { arrivalMs, departureMs, outerLegs, rideEndsOf } from '@perron/domain/journey-state';
+import { arrivalMs, departureMs, outerLegs } from '@perron/domain/journey-state';
 import type { Language } from '@perron/domain/language';
 import { isGone, type News, type Sighting } from '@perron/domain/trip-news';
 import { watchedFromMs } from '@perron/domain/watching';
@@ -32,10 +32,10 @@ function timetableSentences(voice: Voice): string[] {
   return retimed.length > 0 ? [...retimed, ...tightChanges(voice)] : [say.usualTimes(train(rides[0]))];
 }
 
-function delaySentences(voice: Voice, delayMin: number, isOver: boolean, news: News[]): string[] {
+function delaySentences(voice: Voice, delay: News & { reason: 'delay' }, news: News[]): string[] {
   const { say, journey, rides, nowMs, train, time, name } = voice;
-  const worst = rideEndsOf(journey).find((end) => end.atMs >= nowMs && end.delayMin === delayMin);
-  const ride = worst?.ride ?? rides[0];
+  const { delayMin, isOver } = delay;
+  const ride = rides[delay.ride];
   const moved = news.findLast((item) => item.reason === 'platform');
   const [subject, spot] =
     moved && rides[moved.ride].plannedDep === ride.plannedDep
@@ -44,7 +44,7 @@ function delaySentences(voice: Voice, delayMin: number, isOver: boolean, news: N
   const leaves =
     departureMs(ride) < nowMs ? '' : say.andLeaves(time(departureMs(ride), ride.fromPlace), spot);
   const sentences = [isOver ? say.onTime(subject, leaves) : say.late(subject, delayMin, leaves)];
-  if (voice.missedChange !== undefined) return sentences;
+  if (voice.missedChange !== undefined || rides.some(({ cancelled }) => cancelled)) return sentences;
 
   sentences.push(...tightChanges(voice));
   const { last } = outerLegs(journey);
@@ -72,13 +72,13 @@ function sentencesOf(voice: Voice, item: News, news: News[]): string[] {
     case 'platform':
       return [say.newPlatform(train(rides[item.ride]), item.platform, item.former)];
     case 'delay':
-      return delaySentences(voice, item.delayMin, item.isOver, news);
+      return delaySentences(voice, item, news);
     case 'timetable':
       return timetableSentences(voice);
     case 'works':
       return worksSentences(voice);
     case 'missed_change':
-      // Said with the advice, also in later pushes, since each replaces the one before on the phone.
+      // Said with the advice.
       return [];
   }
 }

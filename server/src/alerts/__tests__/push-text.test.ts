@@ -18,6 +18,7 @@ const plan = await timetableOf(
     .station('Harbour', { stop_lat: 53, stop_lon: 6 })
     .station('Quay', { stop_lat: 53.003, stop_lon: 6 })
     .trip('ES1', 'Alder 08:00, London 12:00')
+    .trip('S1', 'Elm 07:30, Birch 07:45')
     .trip('S2', 'Birch 08:00, Harbour 08:30, Quay 08:32'),
 );
 const walking = {
@@ -32,9 +33,9 @@ async function planned(from, to, entities = []) {
   return { query, journey: journeys[0] };
 }
 
-async function textFor(from, to, entity, { now = '07:00', told = {}, language = 'en' } = {}) {
+async function textFor(from, to, live, { now = '07:00', told = {}, language = 'en' } = {}) {
   const saved = await planned(place(from), place(to));
-  const check = { snapshot: snapshotOf(plan, [entity], at(now)), nowMs: Date.parse(at(now)) };
+  const check = { snapshot: snapshotOf(plan, [live].flat(), at(now)), nowMs: Date.parse(at(now)) };
   const { sighting } = observe(check, outlineOf(saved.journey));
   const { news } = newsFor(sighting, told, { thresholdMin: 5, watched: true });
   return pushText(check, sighting, news, await findWayOn(check, walking, saved), language).text;
@@ -55,6 +56,13 @@ test('a delay that is over says so', async () => {
 test('a way out on another day names that day', async () => {
   expect(await textFor('Alder', 'London', cancelled('ES1'))).toBe(
     '08:00 to London is cancelled. Take the 08:00 on Thu 11 Jun instead, arriving 11:00.',
+  );
+});
+
+test('news of the first train still says that the second is cancelled', async () => {
+  const live = [delayed('S1', 6), cancelled('S2')];
+  expect(await textFor('Elm', 'Harbour', live, { told: { cancelled: [1] } })).toMatch(
+    /^07:30 to Birch is 6 min late and leaves at 07:36\. 08:00 from Birch to Harbour is cancelled\. Take the /,
   );
 });
 
