@@ -60,7 +60,7 @@ export async function createServer(services: Services): Promise<Server> {
     places,
     accountsFeature(context),
     savedTripsFeature(context),
-    alertsFeature(context, walking),
+    alertsFeature(context, walking, providerLock),
     feedbackFeature(context),
     editingFeature(context),
   ];

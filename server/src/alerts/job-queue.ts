@@ -10,8 +10,8 @@ const POLL_SECONDS = 1;
 const HEARTBEAT_SECONDS = 2;
 const SILENT_SINCE = sql`now() - interval '10 seconds'`;
 
-/** The flag of a job that a process leaves to others while it has no timetable. */
-export const NEEDS_TIMETABLE = 'needs-timetable';
+/** The flag of a job that a process leaves to others unless it has the newest timetable and live data. */
+export const NEEDS_NEWEST_FEEDS = 'needs-newest-feeds';
 
 export async function addJob(db: Database | Transaction, task: string, payload: object, waitSeconds = 0) {
   await db.execute(sql`
@@ -28,6 +28,7 @@ export class JobQueue {
   constructor(
     private readonly context: Context,
     private readonly tasks: Record<string, (payload: unknown, stopping: AbortSignal) => Promise<void>>,
+    private readonly hasNewestFeeds: () => boolean,
   ) {
     // One connection listens for jobs, and the other takes and completes them.
     this.#pgPool = openPool(context.settings.DATABASE_URL, 2);
@@ -52,7 +53,7 @@ export class JobQueue {
   }
 
   #startWorkers(stopping: AbortSignal): WorkerPool {
-    const { settings, snapshots } = this.context;
+    const { settings } = this.context;
     const taskList: TaskList = {};
     for (const [name, task] of Object.entries(this.tasks)) {
       // The queue stores an error's message, which must not hold a token or a journey.
@@ -66,7 +67,7 @@ export class JobQueue {
       noHandleSignals: true,
       concurrency: WORKERS,
       pollInterval: Math.min(POLL_SECONDS, settings.DELAY_CHECK_SECONDS / 2) * 1000,
-      forbiddenFlags: () => (snapshots.ready ? null : [NEEDS_TIMETABLE]),
+      forbiddenFlags: () => (this.hasNewestFeeds() ? null : [NEEDS_NEWEST_FEEDS]),
       // Unless batched, a job that ends during an outage is an unhandled rejection, which ends the process.
       preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     };

@@ -18,6 +18,13 @@ import { lines, QUICK, watcher } from './lines';
 const NO_ROUNDS = { DELAY_CHECK_SECONDS: '2000000' };
 const runRound = ({ context }) => createChecker(context, createWalking(new ImportedData(context)))();
 
+async function secondServer(first, settings) {
+  const environment = { DATABASE_URL: first.databaseUrl, LOG_LEVEL: 'error', ...settings };
+  const second = await createStandInServer(first, environment);
+  onTestFinished(second.stop);
+  return second;
+}
+
 test('a restart repeats nothing', async () => {
   const server = await serverForTest({ timetable: lines(), settings: QUICK });
   const kim = await watcher(server);
@@ -32,12 +39,7 @@ test('two servers queue one round between them, and push once even if both check
   const server = await serverForTest({ timetable: lines(), settings: NO_ROUNDS });
   const travellers = await Promise.all(Array.from({ length: 10 }, () => watcher(server)));
   await server.publish(delayed('IC1', 6));
-  const second = await createStandInServer(server, {
-    DATABASE_URL: server.databaseUrl,
-    LOG_LEVEL: 'error',
-    ...NO_ROUNDS,
-  });
-  onTestFinished(second.stop);
+  const second = await secondServer(server, NO_ROUNDS);
   const { snapshots, db } = second.context;
   await until('the delay', () => snapshots.ready && snapshots.current().overlay.size > 0);
 
@@ -49,6 +51,25 @@ test('two servers queue one round between them, and push once even if both check
     sql`select from graphile_worker.jobs where task_identifier = 'check_trips'`,
   );
   expect(rowCount).toBe(1);
+});
+
+test('a second server pushes nothing from its older timetable, and checks go on after a restart', async () => {
+  const server = await serverForTest({ timetable: lines(), settings: QUICK });
+  const kim = await watcher(server);
+  const second = await secondServer(server, QUICK);
+  const { snapshots } = second.context;
+  await until('the timetable', () => snapshots.ready);
+
+  const stillBuilding = vi.spyOn(snapshots, 'setPlan').mockReturnValue();
+  await server.publishTimetable(lines({ IC1: 'Alder/4 07:55, Birch 08:25' }));
+  for (let turn = 0; turn < 4; turn++) await pushesSettled(server);
+  expect(kim.reasons()).toEqual(['timetable']);
+
+  stillBuilding.mockRestore();
+  snapshots.setPlan(server.context.snapshots.current().plan);
+  await server.restart();
+  await server.publish(delayed('IC1', 6));
+  await expect.poll(kim.reasons).toEqual(['timetable', 'delay']);
 });
 
 test('a push whose job cannot be queued is not recorded either', async () => {
