@@ -37,6 +37,8 @@ export const User = AlertPreferences.extend({
   id: z.string(),
   email: z.string().optional(),
   phone: z.string().optional(),
+  /** The one that this session's device has registered. */
+  pushToken: z.string().optional(),
   editor: z.boolean(),
   createdAt: Instant,
 }).meta({ id: 'User' });

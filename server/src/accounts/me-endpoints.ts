@@ -8,7 +8,7 @@ import { moveThreshold } from '../saved-trips/store';
 import { signedIn } from './guards';
 import { registerPushToken } from './sessions';
 import { users } from './tables';
-import { describeUser, withAccount } from './users';
+import { withAccount } from './users';
 
 export function meEndpoints(context: Context) {
   const { db } = context;
@@ -29,10 +29,10 @@ export function meEndpoints(context: Context) {
       },
       ({ actor, body }) =>
         withAccount(db, actor.user.id, async (tx, account) => {
-          const changed = { ...account, ...body };
-          await tx.update(users).set(AlertPreferences.parse(changed)).where(eq(users.id, account.id));
+          const changed = AlertPreferences.parse({ ...account, ...body });
+          await tx.update(users).set(changed).where(eq(users.id, account.id));
           await moveThreshold(tx, account.id, account.thresholdMin, changed.thresholdMin);
-          return { user: describeUser(changed) };
+          return { user: { ...actor.user, ...changed } };
         }),
     ),
     endpoint(

@@ -33,7 +33,7 @@ export function startSession({ db, clock }: Context, applicant: Applicant): Prom
 export async function findCaller({ db, clock }: Context, token: string): Promise<Caller | undefined> {
   const nowMs = clock.now();
   const [session] = await db
-    .select({ id: sessions.id, usedAt: sessions.usedAt, account: users })
+    .select({ id: sessions.id, usedAt: sessions.usedAt, pushToken: sessions.pushToken, account: users })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(and(eq(sessions.tokenHash, digest(token)), isLiveSession(nowMs)));
@@ -44,7 +44,8 @@ export async function findCaller({ db, clock }: Context, token: string): Promise
       .set({ usedAt: new Date(nowMs) })
       .where(eq(sessions.id, session.id));
   }
-  return { sessionId: session.id, user: describeUser(session.account) };
+  const user = { ...describeUser(session.account), pushToken: session.pushToken ?? undefined };
+  return { sessionId: session.id, user };
 }
 
 export async function endSession(db: Database, sessionId: string): Promise<void> {

@@ -49,6 +49,14 @@ test('preferences change one at a time, and nothing else does', async () => {
   expect(body.user).toMatchObject({ notify: true, thresholdMin: 10, eveningBefore: false, editor: false });
 });
 
+test('a session shows its own push token, until another registers it', async () => {
+  const pushTokenOf = async (phone) => (await phone.call('get', 'me')).body.user.pushToken;
+  const seller = await signedInPhone(server, { token: 'second-hand' });
+  expect(await pushTokenOf(seller)).toBe('second-hand');
+  const buyer = await signedInPhone(server, { token: 'second-hand' });
+  expect([await pushTokenOf(seller), await pushTokenOf(buyer)]).toEqual([undefined, 'second-hand']);
+});
+
 test('a push token that several sessions register at once ends up with one', async () => {
   await Promise.all([1, 2, 3, 4].map(() => signedInPhone(server, { token: 'shared' })));
   expect(await server.context.db.$count(sessions, eq(sessions.pushToken, 'shared'))).toBe(1);
