@@ -1,6 +1,7 @@
 import type { CodeRequest } from '@perron/domain/account';
 import type { Language } from '@perron/domain/language';
 import { Refusal } from '../http/refusal';
+import { refuseSmsGateway } from '../mail/sms-gateway';
 import type { Services } from '../services';
 
 export const CODE_LIFETIME_MIN = 10;
@@ -36,11 +37,7 @@ export function codeSender(
   }
 
   if (!mail) throw new Refusal('sign_in_method_off', 'Signing in by e-mail is not set up.');
-  // Mail to the gateway would be an SMS to any number, past the prefixes and the limit on SMS.
-  const gateway = settings.SMS_GATEWAY_DOMAIN?.replace(/\.$/, '');
-  if (gateway && address.email.replace('@', '.').endsWith(`.${gateway}`)) {
-    throw new Refusal('address_refused', 'This is not an e-mail address.');
-  }
+  refuseSmsGateway(settings, address.email);
   return (code) =>
     mail.send({
       to: address.email,

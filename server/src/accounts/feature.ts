@@ -15,7 +15,7 @@ export function accountsFeature(context: Context): Feature {
       schedule.every(CLEAN_UP_SECONDS, 'clean up accounts', async () => {
         await dropExpiredCodes(db, clock.now());
         await dropLapsedSessions(db, clock.now());
-        await dropLapsedAllowances(db);
+        await dropLapsedAllowances(db, clock.now());
       }),
   };
 }

@@ -8,6 +8,7 @@ import type { Context } from '../feature';
 import { callerLanguages, clientAddress, installId } from '../http/caller';
 import { endpoint } from '../http/endpoint';
 import { scaled, sharedLimit, spend } from '../limits/limit';
+import { refuseSmsGateway } from '../mail/sms-gateway';
 import { describeMessage, type Message } from './messages';
 import { feedback, feedbackSenders } from './tables';
 
@@ -23,8 +24,8 @@ const store = (db: Database, values: typeof feedback.$inferInsert, sender: NonNu
 
 export function submitEndpoint(context: Context) {
   const { db, clock, settings } = context;
-  const perSender = sharedLimit(db, 'feedback-per-sender', LIMITS.feedbackPerHour, HOUR_MS);
-  const perClient = sharedLimit(db, 'feedback-per-client', scaled(HOURLY_PER_ADDRESS, settings), HOUR_MS);
+  const perSender = sharedLimit('feedback-per-sender', LIMITS.feedbackPerHour, HOUR_MS);
+  const perClient = sharedLimit('feedback-per-client', scaled(HOURLY_PER_ADDRESS, settings), HOUR_MS);
 
   return endpoint(
     {
@@ -37,10 +38,12 @@ export function submitEndpoint(context: Context) {
       response: FeedbackReceipt,
     },
     async ({ actor, body: { category, message, appVersion = '', replyTo }, request }) => {
+      if (replyTo) refuseSmsGateway(settings, replyTo);
       const user = actor?.user;
       const client = clientAddress(request);
       const caller = user ? ['account', user.id] : ['install', installId(request) || client];
       const giveBack = await spend(
+        context,
         [perSender(...caller), perClient(client)],
         'too_much_feedback',
         'Too many messages in one hour.',

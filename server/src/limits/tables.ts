@@ -1,8 +1,8 @@
 import { bigint, integer, pgTable, text } from 'drizzle-orm/pg-core';
 
-/** The columns, and their order, are what rate-limiter-flexible expects. */
+/** How much of a limit one caller has spent, in the period that began with their first use. */
 export const allowances = pgTable('allowances', {
   key: text().primaryKey(),
-  points: integer().notNull().default(0),
-  expire: bigint({ mode: 'number' }),
+  spent: integer().notNull(),
+  lapsesAtMs: bigint({ mode: 'number' }).notNull(),
 });

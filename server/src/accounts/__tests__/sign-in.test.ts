@@ -100,6 +100,15 @@ describe('the caps', () => {
     await install(email).ask().expect(202);
   });
 
+  test("lift an hour after the first code, by the server's clock", async () => {
+    const phone = install(newAddress());
+    await times(5, phone.code);
+    server.clock.set(server.clock.now() + 55 * MINUTE_MS);
+    await phone.ask().expect(429);
+    server.clock.set(server.clock.now() + 5 * MINUTE_MS);
+    expect(countOf(202, await times(8, phone.ask))).toBe(5);
+  });
+
   test('stop strangers, but not an install that has signed in before', async () => {
     const email = newAddress();
     const owner = install(email);

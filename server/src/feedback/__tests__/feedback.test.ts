@@ -7,7 +7,15 @@ import { RecipientRefused } from '../../mail/mailer';
 let server, editor;
 
 beforeAll(async () => {
-  server = await startTestServer({ settings: { REQUESTS_PER_MINUTE: '120', LOG_LEVEL: 'silent' } });
+  server = await startTestServer({
+    settings: {
+      REQUESTS_PER_MINUTE: '120',
+      LOG_LEVEL: 'silent',
+      SMTP_URL: 'smtp://127.0.0.1',
+      MAIL_FROM: 'perron@rail.example',
+      SMS_GATEWAY_DOMAIN: 'sms.example',
+    },
+  });
   editor = await editorApi(server, 'ann@rail.example');
 });
 afterAll(() => server.stop());
@@ -45,6 +53,7 @@ test('a message is stored trimmed and whole, or refused', async () => {
     { message: 'x'.repeat(1001) },
     { message: 'a\0' },
     { category: 'rant' },
+    { replyTo: '4915112345678@sms.example' },
     { replyTo: 'a@b.example\nBcc: c@d.example' },
   ]) {
     await submit(wrong).expect(422);
