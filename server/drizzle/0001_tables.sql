@@ -192,8 +192,8 @@ CREATE TABLE "timetable_sources" (
 --> statement-breakpoint
 CREATE TABLE "allowances" (
 	"key" text PRIMARY KEY NOT NULL,
-	"points" integer DEFAULT 0 NOT NULL,
-	"expire" bigint
+	"spent" integer NOT NULL,
+	"lapses_at_ms" bigint NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "place_credits" (
