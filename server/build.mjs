@@ -3,9 +3,11 @@ import { build } from 'esbuild';
 
 const dependenciesOf = (manifest) => Object.keys(JSON.parse(readFileSync(manifest, 'utf8')).dependencies);
 
+const [main = 'src/main.ts', outdir = 'dist'] = process.argv.slice(2);
+
 await build({
-  entryPoints: { main: 'src/main.ts', ops: 'src/ops/main.ts', 'import-worker': 'src/timetable/worker.ts' },
-  outdir: 'dist',
+  entryPoints: { main, ops: 'src/ops/main.ts', 'import-worker': 'src/timetable/worker.ts' },
+  outdir,
   bundle: true,
   platform: 'node',
   format: 'esm',

@@ -12,10 +12,10 @@ import { findRun } from '../live/find-run';
 import type { Snapshot } from '../live/snapshot';
 import { findStation } from '../timetable/lookup';
 import { arrivalBoard, departureBoard } from './board';
-import { boardsOfThisSecond, sendWritten } from './this-second';
+import { boardsOfThisSecond } from './this-second';
 import { describeTrip, disruptionIdsOfTrain } from './trip';
 
-function boardEndpoint<Board>(
+function boardEndpoint<Board extends object>(
   { snapshots, clock }: Context,
   name: 'departures' | 'arrivals',
   schema: z.ZodType<Board>,
@@ -31,12 +31,12 @@ function boardEndpoint<Board>(
       query: z.object({ at: Instant.optional() }),
       response: schema,
     },
-    ({ params, query, response }) => {
+    ({ params, query }) => {
       const [snapshot, nowMs] = [snapshots.current(), clock.now()];
       const station = findStation(snapshot.plan, params.id);
       if (station === undefined) throw new Refusal('not_found', 'There is no station with this id.');
       if (query.at) return boardOf(snapshot, station, nowMs, toMs(query.at));
-      return sendWritten(response, currentBoard(snapshot, station, nowMs));
+      return currentBoard(snapshot, station, nowMs);
     },
   );
 }

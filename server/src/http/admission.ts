@@ -6,6 +6,7 @@ import { Refusal } from './refusal';
 const ALWAYS_QUEUED = 100;
 const MOST_QUEUED = 1000;
 const LONGEST_WAIT_MS = 200;
+const REFUSALS_PER_START = 6;
 const NEVER_QUEUED = ['/healthz', '/readyz'];
 
 const BUSY = JSON.stringify(
@@ -25,11 +26,20 @@ const BUSY_HEADERS = {
  */
 export function withAdmission(handler: RequestListener, onRefusal: () => void): RequestListener {
   const waiting: { call: Parameters<RequestListener>; sinceMs: number }[] = [];
+  let refusedThisTurn = 0;
 
   function startNext() {
     const [{ call }] = waiting.splice(0, 1);
-    if (waiting.length > 0) setImmediate(startNext);
     if (!call[0].socket.destroyed) handler(...call);
+  }
+
+  function takeTurn() {
+    // Refusing takes time too, and must not crowd out the work.
+    const extra = Math.min(waiting.length - 2, Math.floor(refusedThisTurn / REFUSALS_PER_START));
+    refusedThisTurn = 0;
+    for (let count = 0; count < extra; count++) setImmediate(startNext);
+    if (waiting.length > 1) setImmediate(takeTurn);
+    startNext();
   }
 
   const isOverloaded = () =>
@@ -40,10 +50,11 @@ export function withAdmission(handler: RequestListener, onRefusal: () => void): 
     if (NEVER_QUEUED.includes(request.url ?? '')) {
       handler(request, response);
     } else if (isOverloaded()) {
+      refusedThisTurn++;
       onRefusal();
       response.writeHead(503, BUSY_HEADERS).end(BUSY);
     } else if (waiting.push({ call: [request, response], sinceMs: performance.now() }) === 1) {
-      setImmediate(startNext);
+      setImmediate(takeTurn);
     }
   };
 }

@@ -33,9 +33,10 @@ export function createApp(context: Context, endpoints: Endpoint[]): RequestListe
   // Any origin may call: sessions travel as bearer tokens, never as cookies.
   app.use(cors({ exposedHeaders: ['ETag', 'Retry-After'], maxAge: 7200 }));
   app.use(requestLimit(settings.REQUESTS_PER_MINUTE));
-  app.use(compression());
 
   for (const { method, path, handle } of endpoints) app[method](path, handle);
+
+  app.use(compression());
   let document: object | undefined;
   app.get('/v1/openapi.json', (_request, response) =>
     response.json((document ??= openApiDocument(endpoints))),

@@ -2,6 +2,7 @@ import type { Request, Response } from 'express';
 import type { z } from 'zod';
 import { bodyReader, type Upload } from './body';
 import { Refusal } from './refusal';
+import { sendJson } from './send-json';
 
 interface Description {
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';
@@ -69,7 +70,7 @@ export function endpoint<Params, Query, Body, Answer = void, Actor = undefined>(
         response,
       });
       if (response.headersSent) return;
-      if (definition.response) response.json(answer);
+      if (definition.response) await sendJson(response, answer);
       else response.end();
     },
   };
