@@ -34,6 +34,36 @@ test('each row is one sentence that says what has changed', async () => {
   expect(screen.queryByText('New platform')).toBeNull();
 });
 
+test('coupled portions are one row, and a train that now ends here does not seem to leave', async () => {
+  await renderBoard({
+    departures: [
+      departure('08:03', 'S 31', 'Elm', { tripId: 'front' }),
+      departure('08:03', 'S 31', 'Elm', { tripId: 'rear' }),
+      departure('08:05', 'IC 217', 'Harbour', { expectedTime: at('08:05'), endsAt: 'Alder' }),
+    ],
+  });
+  expect(spokenRows()).toEqual([
+    '08:03 S 31 to Elm, no live data.',
+    '08:05 IC 217 to Harbour, cancelled, Ends here.',
+  ]);
+});
+
+test('a train’s stops say how far it has come, and where its live times end', async () => {
+  const call = (name, more) => ({ stationId: name.toLowerCase(), name, cancelled: false, ...more });
+  const calls = [
+    call('Elm', { plannedDep: at('07:40') }),
+    call('Alder', { plannedDep: at('08:00'), expectedDep: at('08:07') }),
+    call('Harbour', { plannedArr: at('08:40') }),
+  ];
+  const { backend } = await renderBoard();
+  const trip = { ...departure('08:00', 'IC 215', 'Harbour'), calls: calls.slice(1), throughCalls: calls };
+  backend.on('GET /v1/trips/:id', () => ({ ...FRESH, trip, disruptions: [] }));
+  await press(/^08:00 IC 215/);
+  expect(screen.getByText('Next stop: Alder')).toBeOnTheScreen();
+  expect(button(/^Elm at 07:40.*Already passed/)).toBeOnTheScreen();
+  expect(screen.getByText('No live data')).toBeOnTheScreen();
+});
+
 test('a destination is named in the app’s language', async () => {
   device.language = 'nl-NL';
   await renderBoard();

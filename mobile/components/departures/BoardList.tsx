@@ -35,7 +35,8 @@ export function BoardList({ stationId, side, board, timeZone, children }: Props)
       data={trains}
       keyExtractor={trainKey}
       initialNumToRender={9}
-      maxToRenderPerBatch={6}
+      maxToRenderPerBatch={3}
+      updateCellsBatchingPeriod={16}
       windowSize={7}
       maintainVisibleContentPosition={ANCHORED}
       refreshControl={usePullToRefresh(board.refetch)}

@@ -21,7 +21,7 @@ export const BoardRow = memo(function BoardRow({ train, timeZone, old, words }: 
   const { t } = words;
   const { narrow } = useRoom();
   const { timing, delayMin, place, shortened, spoken } = trainWords(train, timeZone, old, words);
-  const { cancelled } = train;
+  const { cancelled } = timing;
   const platform = !cancelled && <PlatformSign platforms={train} />;
 
   return (

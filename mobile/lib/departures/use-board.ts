@@ -1,4 +1,5 @@
 import { ArrivalBoard, DepartureBoard, type Arrival, type Departure } from '@perron/domain/board';
+import { oncePerTrain } from '@perron/domain/coupled-trains';
 import type { Api } from '../api/client';
 import { useLiveQuery } from '../query/use-live-query';
 
@@ -21,10 +22,10 @@ async function loadBoard(api: Api, stationId: string, side: BoardSide): Promise<
   const path = `/v1/stations/${encodeURIComponent(stationId)}/${side}`;
   if (side === 'arrivals') {
     const { arrivals, ...board } = await api.get(path, ArrivalBoard);
-    return { ...board, trains: arrivals };
+    return { ...board, trains: oncePerTrain(arrivals) };
   }
   const { departures, ...board } = await api.get(path, DepartureBoard);
-  return { ...board, trains: departures };
+  return { ...board, trains: oncePerTrain(departures) };
 }
 
 export const useBoard = (stationId: string, side: BoardSide) =>

@@ -10,6 +10,8 @@ export default {
   from: 'From {{place}}',
   endsAt: 'Ends at {{place}}',
   startsAt: 'Starts at {{place}}',
+  endsHere: 'Ends here',
+  startsHere: 'Starts here',
   newPlatform: 'New platform',
   extra: 'Extra',
   spoken: {

@@ -13,6 +13,8 @@ export default {
   from: 'Uit {{place}}',
   endsAt: 'Rijdt tot {{place}}',
   startsAt: 'Rijdt vanaf {{place}}',
+  endsHere: 'Rijdt niet verder',
+  startsHere: 'Begint hier',
   newPlatform: 'Ander spoor',
   extra: 'Extra',
   spoken: {
