@@ -52,7 +52,10 @@ export function useInk(ink: Ink): string {
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Palette) => Styles,
 ) {
-  const sheets = { light: StyleSheet.create(build(light)), dark: StyleSheet.create(build(dark)) };
+  const sheets = {
+    light: StyleSheet.create(build(palettes.light)),
+    dark: StyleSheet.create(build(palettes.dark)),
+  };
   return function useStyles() {
     return sheets[useScheme()];
   };
