@@ -1,14 +1,7 @@
 import { toInstant } from '@perron/domain/time';
+import { rememberingUpTo } from '../timetable/per-plan';
 
 const MOST_KEPT = 50_000;
-const instants = new Map<number, string>();
 
 /** Answers repeat the same few times, and writing one out costs far more than looking it up. */
-export function instantAt(epochSeconds: number): string {
-  let instant = instants.get(epochSeconds);
-  if (instant === undefined) {
-    if (instants.size >= MOST_KEPT) instants.clear();
-    instants.set(epochSeconds, (instant = toInstant(epochSeconds * 1000)));
-  }
-  return instant;
-}
+export const instantAt = rememberingUpTo(MOST_KEPT, (epochSeconds) => toInstant(epochSeconds * 1000));

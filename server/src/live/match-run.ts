@@ -44,15 +44,15 @@ function secondsAway(
   { stopTimeUpdate, delay }: TripUpdate,
   feedTime: number,
 ): number {
-  const calls = plannedRun(plan, run);
-  const events = matchCalls(plan, calls, run.trip, stopTimeUpdate ?? []).map(
-    (named) => named?.update.departure ?? named?.update.arrival,
-  );
-  const position = events.findIndex(Boolean);
-  const event = events[position];
+  const first = stopTimeUpdate?.find((update) => update.arrival ?? update.departure);
+  const event = first?.departure ?? first?.arrival;
   const given = epochSeconds(event?.time);
   const time = (given ?? feedTime) - (event?.delay ?? delay ?? 0) - dayOrigin(plan, run.day);
-  if (given) return Math.abs(time - calls.departure[position]);
+  if (first && given) {
+    const calls = plannedRun(plan, run);
+    const position = matchCalls(plan, calls, run.trip, [first]).findIndex(Boolean);
+    if (position >= 0) return Math.abs(time - calls.departure[position]);
+  }
   return Math.max(startOf(plan, run.trip) - time, time - endOf(plan, run.trip), 0);
 }
 

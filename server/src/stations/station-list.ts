@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { remembered } from '../live/remembered';
 import type { Editorial, Snapshot } from '../live/snapshot';
 import type { Settings } from '../settings';
 import { perPlan } from '../timetable/per-plan';
@@ -30,10 +31,6 @@ async function prepare(snapshot: Snapshot, settings: Settings) {
 /** The answer to `GET /v1/stations`, written and compressed once for each plan and each change by editors. */
 export function preparedStationList(settings: Settings) {
   const listsOf = perPlan(() => new WeakMap<Editorial['stepFree'], ReturnType<typeof prepare>>());
-  return (snapshot: Snapshot) => {
-    const lists = listsOf(snapshot.plan);
-    let list = lists.get(snapshot.editorial.stepFree);
-    if (!list) lists.set(snapshot.editorial.stepFree, (list = prepare(snapshot, settings)));
-    return list;
-  };
+  return (snapshot: Snapshot) =>
+    remembered(listsOf(snapshot.plan), snapshot.editorial.stepFree, () => prepare(snapshot, settings));
 }

@@ -1,7 +1,7 @@
 import { DAY_MS, localMoment, toInstant } from '@perron/domain/time';
 import { covers, serviceRunsOn, type Period } from '../gtfs/services';
 import { DAY_SECONDS } from '../gtfs/values';
-import { perPlan } from './per-plan';
+import { perPlan, rememberingUpTo } from './per-plan';
 import type { Timetable } from './timetable';
 
 export { DAY_SECONDS };
@@ -11,23 +11,13 @@ export const dayOf = (date: string) => Date.parse(date) / DAY_MS;
 
 const MOST_DAYS_KEPT = 5000;
 
-/** Works something out once for each day. Requests can name any day, so the memory has a bound. */
-function perDay<T>(work: (day: number) => T): (day: number) => T {
-  const known = new Map<number, T>();
-  return (day) => {
-    let value = known.get(day);
-    if (value === undefined) {
-      if (known.size === MOST_DAYS_KEPT) known.clear();
-      known.set(day, (value = work(day)));
-    }
-    return value;
-  };
-}
-
-export const dateOf = perDay((day) => toInstant(day * DAY_MS).slice(0, 10));
+export const dateOf = rememberingUpTo(MOST_DAYS_KEPT, (day) => toInstant(day * DAY_MS).slice(0, 10));
 
 const originsOf = perPlan(({ timeZone }) =>
-  perDay((day) => localMoment(dateOf(day), '12:00', timeZone) / 1000 - DAY_SECONDS / 2),
+  rememberingUpTo(
+    MOST_DAYS_KEPT,
+    (day) => localMoment(dateOf(day), '12:00', timeZone) / 1000 - DAY_SECONDS / 2,
+  ),
 );
 
 /** What a service day's times count from, in seconds since 1970. It is not midnight when the clocks change. */
