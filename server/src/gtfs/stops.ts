@@ -1,7 +1,7 @@
 import { Id } from '@perron/domain/values';
 import type { Archive } from './archive';
 import { quoted } from './problems';
-import { parseAccess, parseDegrees, parseTimeZone, withoutZeroDecimal } from './values';
+import { parseAccess, parseDegrees, parseTimeZone, tidyName, withoutZeroDecimal } from './values';
 
 export interface Stop {
   /** Its place among the feed's stops, by which calls name it. */
@@ -50,7 +50,7 @@ export async function readStops(archive: Archive): Promise<Map<string, Stop>> {
         index: -1,
         id,
         code: row.stop_code,
-        name: row.stop_name.replace(/[\s\p{Cc}]+/gu, ' ').normalize(),
+        name: tidyName(row.stop_name),
         lat: parseDegrees(row.stop_lat, 90),
         lon: parseDegrees(row.stop_lon, 180),
         isStation: type === STATION,

@@ -1,5 +1,6 @@
 import type { Archive } from './archive';
 import type { Stop } from './stops';
+import { tidyName } from './values';
 
 /** A stop's other names, by language tag. */
 export type Translator = (stop: Stop) => Map<string, string>;
@@ -21,9 +22,9 @@ export async function readTranslations(archive: Archive): Promise<Translator> {
       if (!isStopName || !language || !row.translation) return;
       const [names, key] = row.record_id
         ? [byId, row.record_id]
-        : [byName, (row.field_value || row.trans_id).normalize()];
+        : [byName, tidyName(row.field_value || row.trans_id)];
       if (!names.has(key)) names.set(key, []);
-      names.get(key)?.push([language.toLowerCase(), row.translation]);
+      names.get(key)?.push([language.toLowerCase(), tidyName(row.translation)]);
     },
   );
   // The later entry wins, and a match by id beats one by name.

@@ -66,5 +66,7 @@ export function parseTimeZone(timeZone: string): string | undefined {
   }
 }
 
+export const tidyName = (text: string) => text.replace(/[\s\p{Cc}]+/gu, ' ').normalize();
+
 /** Some railways put the train's number where its destination belongs. */
 export const isTrainNumber = (headsign: string) => /^\d+$/.test(headsign);

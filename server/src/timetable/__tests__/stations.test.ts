@@ -81,6 +81,14 @@ test('a translation by id beats one by name, and no name is lost', async () => {
   ]);
 });
 
+test('a name with odd spaces still gets its translation', async () => {
+  const feed = new GtfsFeed()
+    .station('Midi', { stop_name: 'Bruxelles\u00a0Midi' })
+    .trip('IC1', 'Midi 08:00, B 09:00')
+    .add('translations', { trans_id: 'Bruxelles\u00a0Midi', lang: 'nl', translation: 'Brussel  Zuid' });
+  expect(stationOf(await timetableOf(feed), 'Midi').names).toEqual({ nl: 'Brussel Zuid' });
+});
+
 test('reads the layout that translations had before the standard', async () => {
   const feed = new GtfsFeed()
     .trip('IC1', 'Mons 08:00, B 09:00')
