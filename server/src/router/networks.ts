@@ -1,46 +1,51 @@
 import { DAY_SECONDS } from '../timetable/calendar';
+import { derived } from '../timetable/per-plan';
 import { buildNetwork } from './build-network';
 import { isLiveDuring } from './live-periods';
 import type { Frame, Network } from './network';
 import type { Schedule } from './runs-within';
 
-/** Today and tomorrow in both directions, with room for a few other days. */
-const NETWORKS_KEPT = 8;
-/** Frames start and end on this grid, so that searches at nearby times share one. */
-const GRID_SECONDS = DAY_SECONDS / 2;
+/** Today and tomorrow in both directions, with room for another day. */
+const NETWORKS_KEPT = 6;
 
 interface Kept extends Frame {
   stepFree: Schedule['editorial']['stepFree'];
   network: Promise<Network>;
 }
 
-/** Most recently used first. They go when their overlay does, or, without live data, their plan. */
-const keptBySource = new WeakMap<object, Kept[]>();
+interface Shelf {
+  /** Most recently used first. */
+  kept: Kept[];
+  lastBuild: Promise<unknown>;
+}
+
+/** Networks with live data go when their overlay does, and the others with their plan. */
+const shelfOf = derived((_source: object): Shelf => ({ kept: [], lastBuild: Promise.resolve() }));
 
 const covers = (outer: Frame, inner: Frame) =>
   outer.mirrored === inner.mirrored && outer.fromSec <= inner.fromSec && outer.untilSec >= inner.untilSec;
 
-/** A network that covers the frame. Searches that need the same one at once wait for one build. */
-export function networkFor(schedule: Schedule, frame: Frame): Promise<Network> {
-  const { stepFree } = schedule.editorial;
-  const isLive = isLiveDuring(schedule, frame);
-  const source = isLive ? schedule.overlay : schedule.plan;
-  const kept = (keptBySource.get(source) ?? []).filter((entry) => entry.stepFree === stepFree);
+const inWholeDays = ({ mirrored, fromSec, untilSec }: Frame): Frame => ({
+  mirrored,
+  fromSec: Math.floor(fromSec / DAY_SECONDS) * DAY_SECONDS,
+  untilSec: Math.ceil(untilSec / DAY_SECONDS) * DAY_SECONDS,
+});
 
-  let chosen = kept.find((entry) => covers(entry, frame));
-  if (!chosen) {
-    const onGrid = {
-      mirrored: frame.mirrored,
-      fromSec: Math.floor(frame.fromSec / GRID_SECONDS) * GRID_SECONDS,
-      untilSec: Math.ceil(frame.untilSec / GRID_SECONDS) * GRID_SECONDS,
-    };
-    chosen = {
-      ...onGrid,
-      stepFree,
-      network: buildNetwork(isLive ? schedule : { ...schedule, overlay: new Map() }, onGrid),
-    };
-  }
-  const others = kept.filter((entry) => !covers(chosen, entry));
-  keptBySource.set(source, [chosen, ...others.slice(0, NETWORKS_KEPT - 1)]);
+/** One at a time, or a burst of searches for different days would hold all their networks at once. */
+function queueBuild(shelf: Shelf, schedule: Schedule, frame: Frame): Kept {
+  const network = shelf.lastBuild.then(() => buildNetwork(schedule, frame));
+  shelf.lastBuild = Promise.allSettled([network]);
+  return { ...frame, stepFree: schedule.editorial.stepFree, network };
+}
+
+/** A network that covers the frame. Searches on the same days share one, also while it is being built. */
+export function networkFor(schedule: Schedule, frame: Frame): Promise<Network> {
+  const isLive = isLiveDuring(schedule, frame);
+  const shelf = shelfOf(isLive ? schedule.overlay : schedule.plan);
+  const valid = shelf.kept.filter(({ stepFree }) => stepFree === schedule.editorial.stepFree);
+  const chosen =
+    valid.find((kept) => covers(kept, frame)) ??
+    queueBuild(shelf, isLive ? schedule : { ...schedule, overlay: new Map() }, inWholeDays(frame));
+  shelf.kept = [chosen, ...valid.filter((kept) => !covers(chosen, kept))].slice(0, NETWORKS_KEPT);
   return chosen.network;
 }
