@@ -16,7 +16,7 @@ interface Kept extends Frame {
 interface Shelf {
   /** Most recently used first. */
   kept: Kept[];
-  lastBuild: Promise<unknown>;
+  lastBuild: Promise<void>;
 }
 
 /** Networks with live data go when their overlay does, and the others with their plan. */
@@ -34,7 +34,7 @@ const inWholeDays = ({ mirrored, fromSec, untilSec }: Frame): Frame => ({
 /** One at a time, or a burst of searches for different days would hold all their networks at once. */
 function queueBuild(shelf: Shelf, schedule: Schedule, frame: Frame): Kept {
   const network = shelf.lastBuild.then(() => buildNetwork(schedule, frame));
-  shelf.lastBuild = Promise.allSettled([network]);
+  shelf.lastBuild = Promise.allSettled([network]).then(() => undefined);
   return { ...frame, stepFree: schedule.editorial.stepFree, network };
 }
 
