@@ -1,6 +1,6 @@
 import { runKey } from '../live/snapshot';
 import type { Option } from '../router/find-options';
-import { isLiveDuring } from '../router/live-periods';
+import { isLiveDuring } from '../router/changed-runs';
 import type { Bookmark } from './cursor';
 import { driftAround } from './drift';
 import { compareRanks, Listed, otherSide } from './listed';

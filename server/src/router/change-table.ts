@@ -1,14 +1,11 @@
 import type { SearchOptions } from '@perron/domain/journey-query';
 import { LRUCache } from 'lru-cache';
 import { remembered } from '../live/remembered';
-import { perPlan } from '../timetable/per-plan';
 import { DAY_SECONDS } from '../timetable/calendar';
-import { changeSeconds, neighboursOf, stationChangeSeconds } from '../timetable/changes';
+import { changeSeconds, changeSecondsRange, neighboursOf } from '../timetable/changes';
+import { perPlan } from '../timetable/per-plan';
 import type { Timetable } from '../timetable/timetable';
 import { NEVER, type Network } from './network';
-
-/** In `seconds`: it depends on the platforms, routes or trips, so ask `secondsBetween`. */
-export const PARTICULAR = -1;
 
 const TABLES_KEPT = 32;
 
@@ -16,39 +13,42 @@ const TABLES_KEPT = 32;
 export interface ChangeTable {
   first: Int32Array;
   to: Int32Array;
-  /** NEVER where the change is forbidden. */
-  seconds: Int32Array;
+  /** They differ where the time depends on platforms, routes or trips, and are NEVER for a forbidden change. */
+  leastSeconds: Int32Array;
+  mostSeconds: Int32Array;
   distanceM: Int32Array;
-  /** No change anywhere is quicker. */
-  leastSeconds: number;
+  /** No change anywhere takes less. */
+  quickestSeconds: number;
 }
 
 function buildTable(plan: Timetable, mirrored: boolean, options: SearchOptions): ChangeTable {
-  const { particular } = plan.transfers;
-  const first = new Int32Array(plan.stations.length + 1);
-  const [to, seconds, distancesM]: number[][] = [[], [], []];
-  for (let from = 0; from < plan.stations.length; from++) {
-    for (const { station, distanceM } of [{ station: from, distanceM: 0 }, ...neighboursOf(plan, from)]) {
-      const needed =
-        particular[from] && particular[station]
-          ? PARTICULAR
-          : stationChangeSeconds(plan, mirrored ? station : from, mirrored ? from : station, options);
-      to.push(station);
-      seconds.push(Math.min(needed, NEVER));
-      distancesM.push(distanceM);
-    }
-    first[from + 1] = to.length;
-  }
-  return {
-    first,
-    to: Int32Array.from(to),
-    seconds: Int32Array.from(seconds),
-    distanceM: Int32Array.from(distancesM),
-    leastSeconds: Math.max(
-      0,
-      seconds.reduce((a, b) => Math.min(a, b), DAY_SECONDS),
-    ),
+  const count = plan.neighbours.reduce((sum, { length }) => sum + length + 1, 0);
+  const table = {
+    first: new Int32Array(plan.stations.length + 1),
+    to: new Int32Array(count),
+    leastSeconds: new Int32Array(count),
+    mostSeconds: new Int32Array(count),
+    distanceM: new Int32Array(count),
+    quickestSeconds: DAY_SECONDS,
   };
+  let link = 0;
+  for (let here = 0; here < plan.stations.length; here++) {
+    for (const { station, distanceM } of [{ station: here, distanceM: 0 }, ...neighboursOf(plan, here)]) {
+      const [least, most] = changeSecondsRange(
+        plan,
+        mirrored ? station : here,
+        mirrored ? here : station,
+        options,
+      );
+      table.to[link] = station;
+      table.leastSeconds[link] = Math.min(least, NEVER);
+      table.mostSeconds[link] = Math.min(most, NEVER);
+      table.distanceM[link++] = distanceM;
+      table.quickestSeconds = Math.min(table.quickestSeconds, least);
+    }
+    table.first[here + 1] = link;
+  }
+  return table;
 }
 
 const tablesOf = perPlan(() => new LRUCache<string, ChangeTable>({ max: TABLES_KEPT }));

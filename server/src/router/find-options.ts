@@ -1,7 +1,6 @@
 import type { End } from './lower-bounds';
-import { fromFrameTime, NEVER, toFrameTime, type Network, type Period } from './network';
+import { fromFrameTime, NEVER, toFrameTime, type Network, type Period, type Schedule } from './network';
 import { networkFor } from './networks';
-import type { Schedule } from './runs-within';
 import { Selection } from './selection';
 import { Starts } from './starts';
 import { Sweep, type Running, type Wishes } from './sweep';
@@ -35,7 +34,7 @@ export interface OptionsQuery {
   overrunSeconds?: number;
 }
 
-const FIRST_LOOK_SECONDS = 2 * 3600;
+const USUAL_WAIT_SECONDS = 3600;
 
 /** In the network's own time, where every search looks forwards. */
 interface Times {
@@ -53,14 +52,14 @@ function inFrame(network: Network, { fromSec, untilSec }: Period) {
 /**
  * Starts a search by taking all departures from `farLater` on in one pass. They leave so long after the wanted
  * period that the first to arrive ousts every option with a change that arrives no sooner. Without a limit that
- * pass would ride every train there is, so it looks a little further each time until it gets there.
+ * pass would ride every train there is, so it looks twice as far each time until it gets there.
  */
 function setOut(network: Network, query: OptionsQuery, farLater: number, arriveBy: number) {
   const { origins, destinations, wishes, running } = query;
-  for (let lookSeconds = FIRST_LOOK_SECONDS; ; lookSeconds += lookSeconds >> 1) {
+  for (let reach = 2; ; reach *= 2) {
     const sweep = new Sweep(network, network.mirrored ? origins : destinations, wishes, running, arriveBy);
     const starts = new Starts(sweep, network.mirrored ? destinations : origins, arriveBy);
-    const limit = farLater + lookSeconds;
+    const limit = farLater + reach * (starts.fewestSeconds + USUAL_WAIT_SECONDS);
     sweep.tighten(2, limit);
     const soonest = sweep.explore(starts.take(farLater)).at(-1)?.time ?? NEVER;
     sweep.tighten(2, soonest);

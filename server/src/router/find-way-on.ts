@@ -1,8 +1,7 @@
 import type { Run } from '../live/snapshot';
 import type { End } from './lower-bounds';
-import { ENDS, toFrameTime, type Network, type Period } from './network';
+import { ENDS, toFrameTime, type Network, type Period, type Schedule } from './network';
 import { networkFor } from './networks';
-import type { Schedule } from './runs-within';
 import { Sweep, type Wishes } from './sweep';
 import { trace, type RideSpan } from './trace';
 

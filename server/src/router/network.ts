@@ -1,5 +1,9 @@
-import type { Grouping } from '../gtfs/columns';
+import { bisect, type Grouping } from '../gtfs/columns';
+import type { Run, Snapshot } from '../live/snapshot';
 import type { Timetable } from '../timetable/timetable';
+
+/** What the router reads. */
+export type Schedule = Pick<Snapshot, 'plan' | 'overlay' | 'editorial'>;
 
 /** Bits of `events.flags`. Each forbids or marks something, so that one mask tests all that a search cares for. */
 export const NO_BOARDING = 1;
@@ -10,7 +14,7 @@ export const NO_BIKES = 16;
 export const ENDS = 32;
 export const GOES_ON = 64;
 export const COMES_THROUGH = 128;
-/** A run that live data speaks of is there twice, and a search sees one of the two. */
+/** A run that live data has changed is there twice, and a search sees one of the two. */
 export const AS_PLANNED = 256;
 export const AS_EXPECTED = 512;
 
@@ -64,6 +68,7 @@ export interface Frame extends Period {
 export interface Network extends Frame {
   plan: Timetable;
   placeCount: number;
+  /** The planned runs by day and trip, and after them, likewise, the expected ones. */
   runs: { trip: Int32Array; day: Int32Array; firstEvent: Int32Array };
   events: Events;
   /** From a last event that GOES_ON to the first events that COME_THROUGH from it, and the other way round. */
@@ -79,6 +84,12 @@ export const toFrameTime = ({ mirrored, fromSec, untilSec }: Frame, sec: number)
 
 export const fromFrameTime = ({ mirrored, fromSec, untilSec }: Frame, time: number) =>
   mirrored ? untilSec - time : fromSec + time;
+
+export function findRun(runs: Network['runs'], { trip, day }: Run, from = 0, until = runs.trip.length) {
+  const order = (run: number) => runs.day[run] - day || runs.trip[run] - trip;
+  const run = from + bisect(until - from, (index) => order(from + index) < 0);
+  return run < until && order(run) === 0 ? run : undefined;
+}
 
 /** The first index from `low` up to `high` at which the rising `times` reach `time`. */
 export function firstFrom(times: Int32Array, low: number, high: number, time: number): number {

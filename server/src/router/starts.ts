@@ -7,8 +7,9 @@ import type { Start } from './trace';
 export class Starts implements Start {
   boardings: number[] = [];
   readonly notBefore = 0;
-  /** No journey from these stations has fewer. */
+  /** No journey from these stations takes fewer. */
   readonly fewestTrains: number;
+  readonly fewestSeconds: number;
   /** By end: the index of its latest departure that has not been taken. */
   readonly #next: number[];
 
@@ -18,7 +19,10 @@ export class Starts implements Start {
     latest: number,
   ) {
     const { first, time } = sweep.network.departures;
-    this.fewestTrains = Math.max(1, Math.min(...ends.map(({ station }) => sweep.fewestTrainsFrom(station))));
+    const { trains, seconds } = sweep.bounds;
+    const shift = sweep.via >= 0 ? sweep.network.placeCount : 0;
+    this.fewestTrains = Math.max(1, Math.min(...ends.map(({ station }) => trains[shift + station])));
+    this.fewestSeconds = Math.min(...ends.map(({ station }) => seconds[shift + station]));
     this.#next = ends.map(
       ({ station, seconds }) => firstFrom(time, first[station], first[station + 1], latest + seconds + 1) - 1,
     );

@@ -1,5 +1,5 @@
 import type { SearchOptions } from '@perron/domain/journey-query';
-import { changeTable, PARTICULAR, secondsBetween, type ChangeTable } from './change-table';
+import { changeTable, secondsBetween, type ChangeTable } from './change-table';
 import { lowerBounds, MOST_TRAINS, type End, type LowerBounds } from './lower-bounds';
 import {
   AS_EXPECTED,
@@ -124,10 +124,6 @@ export class Sweep {
     return arrivals;
   }
 
-  fewestTrainsFrom(station: number): number {
-    return this.bounds.trains[this.via >= 0 ? station + this.network.placeCount : station];
-  }
-
   callsAtVia(event: number): boolean {
     const { place, flags } = this.network.events;
     return place[event] === this.via && (flags[event] & PASSES) !== PASSES;
@@ -142,7 +138,7 @@ export class Sweep {
     const { limits, reached, alightings, barsAlighting, network } = this;
     const { place, arrival, flags } = network.events;
     const { seconds: secondsLeft, trains: trainsLeft } = this.bounds;
-    const { leastSeconds } = this.changes;
+    const { quickestSeconds } = this.changes;
     if (beforeVia && this.callsAtVia(event)) beforeVia = false;
 
     do {
@@ -157,10 +153,10 @@ export class Sweep {
       reached[state] = trains;
 
       const more = trainsLeft[node];
-      const soonest = arrival[event] + secondsLeft[node] + more * leastSeconds;
+      const soonest = arrival[event] + secondsLeft[node] + more * quickestSeconds;
       if (soonest >= limits[trains + more]) {
         // Staying aboard saves one of the trains that are still needed from here.
-        if (more === 0 || soonest - leastSeconds >= limits[trains + more - 1]) return;
+        if (more === 0 || soonest - quickestSeconds >= limits[trains + more - 1]) return;
       } else if ((flags[event] & barsAlighting) === 0) {
         alightings[this.#alightingCount++] = state;
         if (more === 0 && !beforeVia) {
@@ -197,22 +193,22 @@ export class Sweep {
       for (let link = changes.first[here]; link < changes.first[here + 1]; link++) {
         const station = changes.to[link];
         const node = beforeVia ? station + network.placeCount : station;
-        const needed = changes.seconds[link];
-        const ready = Math.max(notBefore, arrival[alighting] + needed);
+        const ready = Math.max(notBefore, arrival[alighting] + changes.leastSeconds[link]);
         const slots = node * MOST_TRAINS;
         let open = unboarded[slots + trains - 1] || first[station + 1];
         if (time[open - 1] < ready) continue;
 
         const more = Math.max(0, trainsLeft[node] - 1);
-        const tooLate = limits[trains + more] - secondsLeft[node] - more * changes.leastSeconds;
+        const tooLate = limits[trains + more] - secondsLeft[node] - more * changes.quickestSeconds;
         if (ready >= tooLate) continue;
         if (time[open - 1] >= tooLate) open = firstFrom(time, first[station], open, tooLate);
 
+        const surelyReady = arrival[alighting] + changes.mostSeconds[link];
         for (let next = open - 1; time[next] >= ready; next--) {
           const boarding = departing[next];
           if ((flags[boarding] & barsBoarding) === 0 && reached[boarding + 1 + stateShift] > trains) {
             // A departure that this train's travellers cannot take stays open to those of another.
-            if (needed === PARTICULAR && !this.allowsChange(alighting, boarding, link)) continue;
+            if (time[next] < surelyReady && !this.allowsChange(alighting, boarding, link)) continue;
             this.#ride(boarding, beforeVia, trains);
           }
           if (next === open - 1) open = next;
@@ -227,9 +223,9 @@ export class Sweep {
 
   allowsChange(alighting: number, boarding: number, link: number): boolean {
     const { arrival, departure } = this.network.events;
-    const usual = this.changes.seconds[link];
-    const needed =
-      usual === PARTICULAR ? secondsBetween(this.network, alighting, boarding, this.wishes) : usual;
-    return departure[boarding] - arrival[alighting] >= needed;
+    const seconds = departure[boarding] - arrival[alighting];
+    if (seconds < this.changes.leastSeconds[link]) return false;
+    if (seconds >= this.changes.mostSeconds[link]) return true;
+    return seconds >= secondsBetween(this.network, alighting, boarding, this.wishes);
   }
 }

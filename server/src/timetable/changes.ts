@@ -1,8 +1,12 @@
 import type { SearchOptions } from '@perron/domain/journey-query';
 import { DEFAULTS } from '@perron/domain/limits';
 import { walkMinutes } from '@perron/domain/walking';
+import { groupBy } from '../gtfs/columns';
+import { perPlan } from './per-plan';
 import type { Neighbour, Timetable, TransferRule } from './timetable';
 import { ruleForStations, ruleForTrains } from './transfer-rules';
+
+type Demand = Pick<TransferRule, 'seconds' | 'isTimed'>;
 
 type ChangeOptions = Pick<SearchOptions, 'minTransferMin' | 'walkSpeed' | 'stepFree'>;
 
@@ -28,7 +32,7 @@ function neededSeconds(
   plan: Timetable,
   fromStation: number,
   toStation: number,
-  rule: TransferRule | undefined,
+  rule: Demand | undefined,
   { minTransferMin, stepFree, walkSpeed }: ChangeOptions,
 ): number {
   const chosenMin = minTransferMin ?? (stepFree ? DEFAULTS.stepFreeTransferMin : undefined);
@@ -46,6 +50,33 @@ export const stationChangeSeconds = (
   toStation: number,
   options: ChangeOptions = {},
 ) => neededSeconds(plan, fromStation, toStation, ruleForStations(plan, fromStation, toStation), options);
+
+/** For each pair of stations that has rules, the least and the most that any of them could ask. */
+const extremesOf = perPlan(({ stations, transfers }) => {
+  const byPair = groupBy(transfers.rules, ({ from, to }) => from.station * stations.length + to.station);
+  const extremes = new Map<number, Demand[]>();
+  for (const [pair, rules] of byPair) {
+    extremes.set(pair, [
+      { seconds: 0, isTimed: rules.some(({ isTimed }) => isTimed) },
+      { seconds: rules.reduce((most, { seconds }) => Math.max(most, seconds), 0), isTimed: false },
+    ]);
+  }
+  return extremes;
+});
+
+/** What `changeSeconds` gives for any two trains at these stations lies from the first of these to the second. */
+export function changeSecondsRange(
+  plan: Timetable,
+  from: number,
+  to: number,
+  options: ChangeOptions,
+): number[] {
+  const { particular } = plan.transfers;
+  const extremes =
+    particular[from] && particular[to] && extremesOf(plan).get(from * plan.stations.length + to);
+  const general = ruleForStations(plan, from, to);
+  return (extremes || [general, general]).map((rule) => neededSeconds(plan, from, to, rule, options));
+}
 
 /**
  * The least time from one train's arrival to another's departure, any walk included; Infinity where the

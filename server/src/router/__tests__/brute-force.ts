@@ -6,7 +6,7 @@ import { changeSeconds } from '../../timetable/changes';
 import { onwardRuns } from '../../timetable/through-runs';
 import { ALIGHTS, BOARDS, NO } from '../../timetable/timetable';
 import type { Option, OptionsQuery } from '../find-options';
-import type { Schedule } from '../runs-within';
+import type { Schedule } from '../network';
 
 type Question = Pick<
   OptionsQuery,

@@ -1,28 +1,27 @@
-import { groupRows, type Grouping } from '../gtfs/columns';
-import { remembered } from '../live/remembered';
+import { groupRows, type Grouping } from '../../gtfs/columns';
+import { remembered } from '../../live/remembered';
 import { inTurns } from './in-turns';
-import { COMES_THROUGH, NEVER, type Network } from './network';
+import { COMES_THROUGH, NEVER, type Network } from '../network';
 
-export type Timed = Pick<Network, 'placeCount' | 'runs' | 'events' | 'seats'>;
+export type Timed = Pick<Network, 'runs' | 'events' | 'seats'>;
 
 /** A line is a sequence of places that some run follows. */
 export interface Lines {
-  lineOfRun: Int32Array;
   /** By line. An index into `places.rows` is a visit. */
   places: Grouping;
   /** By visit: the fewest seconds in which any run gets there from the place before; NEVER at the first. */
   hopSeconds: Int32Array;
 }
 
-export async function buildLines({
-  runs: { firstEvent },
-  events: { place, arrival, departure },
-}: Timed): Promise<Lines> {
-  const lineOfRun = new Int32Array(firstEvent.length - 1);
+/** The lines of the runs that the base does not have. */
+export async function addedLines(
+  base: Network,
+  { runs: { firstEvent }, events: { place, arrival, departure } }: Timed,
+): Promise<Lines> {
   const lineByHash = new Map<number, number>();
   const first = [0];
-  const places = new Int32Array(place.length);
-  const hopSeconds = new Int32Array(place.length).fill(NEVER);
+  const places = new Int32Array(place.length - base.events.place.length);
+  const hopSeconds = new Int32Array(places.length).fill(NEVER);
 
   function follows(line: number, from: number, until: number) {
     if (first[line + 1] - first[line] !== until - from) return false;
@@ -45,24 +44,23 @@ export async function buildLines({
     return line;
   }
 
-  await inTurns(lineOfRun.length, (from, until) => {
+  await inTurns(base.runs.trip.length, firstEvent.length - 1, (from, until) => {
     for (let run = from; run < until; run++) {
-      lineOfRun[run] = lineOf(firstEvent[run], firstEvent[run + 1]);
-      let visit = first[lineOfRun[run]] + 1;
+      let visit = first[lineOf(firstEvent[run], firstEvent[run + 1])] + 1;
       for (let event = firstEvent[run] + 1; event < firstEvent[run + 1]; event++, visit++) {
         hopSeconds[visit] = Math.min(hopSeconds[visit], arrival[event] - departure[event - 1]);
       }
     }
   });
   return {
-    lineOfRun,
     hopSeconds,
     places: { first: Int32Array.from(first), rows: places.subarray(0, first.at(-1)) },
   };
 }
 
-export async function buildHops(
-  { placeCount, events, seats }: Timed,
+export async function extendHops(
+  { placeCount, hops }: Network,
+  { events, seats }: Timed,
   { places, hopSeconds }: Lines,
 ): Promise<Grouping> {
   const visits = groupRows(places.rows, placeCount);
@@ -82,8 +80,11 @@ export async function buildHops(
     else rows[slotOf[from]] = Math.min(rows[slotOf[from]], seconds);
   }
 
-  await inTurns(placeCount, (from, until) => {
+  await inTurns(0, placeCount, (from, until) => {
     for (let place = from; place < until; place++) {
+      for (let hop = hops.first[place]; hop < hops.first[place + 1]; hop += 2) {
+        addHop(hops.rows[hop], place, hops.rows[hop + 1]);
+      }
       for (let index = visits.first[place]; index < visits.first[place + 1]; index++) {
         const visit = visits.rows[index];
         if (hopSeconds[visit] < NEVER) addHop(places.rows[visit - 1], place, hopSeconds[visit]);

@@ -1,0 +1,70 @@
+import type { Grouping } from '../../gtfs/columns';
+import { NEVER, type Departures, type Events, type Network } from '../network';
+import { inTurns } from './in-turns';
+
+/** Turns counts into running totals, in place, and gives the last. */
+function accumulate(counts: Int32Array): number {
+  let total = 0;
+  for (let index = 0; index < counts.length; index++) counts[index] = total += counts[index];
+  return total;
+}
+
+/**
+ * Two counting sorts, by second and then by place: several times as quick as sorting each place's list. No search
+ * boards outside the frame, so the events there need no order among themselves.
+ */
+async function sortAdded(base: Network, { place, departure }: Events): Promise<Grouping> {
+  const firstAdded = base.events.place.length;
+  const afterFrame = base.untilSec - base.fromSec + 2;
+  const secondOf = (event: number) => Math.min(afterFrame, Math.max(0, departure[event] + 1));
+
+  const nextBySecond = new Int32Array(afterFrame + 2);
+  const first = new Int32Array(base.placeCount + 1);
+  await inTurns(firstAdded, place.length, (from, until) => {
+    for (let event = from; event < until; event++) {
+      nextBySecond[secondOf(event) + 1]++;
+      first[place[event] + 1]++;
+    }
+  });
+
+  const byTime = new Int32Array(accumulate(nextBySecond));
+  await inTurns(firstAdded, place.length, (from, until) => {
+    for (let event = from; event < until; event++) byTime[nextBySecond[secondOf(event)]++] = event;
+  });
+
+  const rows = new Int32Array(accumulate(first));
+  const nextByPlace = first.slice();
+  await inTurns(0, byTime.length, (from, until) => {
+    for (let index = from; index < until; index++) rows[nextByPlace[place[byTime[index]]]++] = byTime[index];
+  });
+  return { first, rows };
+}
+
+/** Merges the added events into the base's lists. */
+export async function extendDepartures(base: Network, events: Events): Promise<Departures> {
+  const known = base.departures;
+  const added = await sortAdded(base, events);
+  const first = new Int32Array(base.placeCount + 1);
+  const time = new Int32Array(base.placeCount + events.place.length);
+  const event = new Int32Array(time.length);
+
+  function merge(place: number) {
+    let slot = first[place];
+    let nextKnown = known.first[place] + 1;
+    let nextAdded = added.first[place];
+    const [knownEnd, addedEnd] = [known.first[place + 1], added.first[place + 1]];
+    for (time[slot++] = -NEVER; nextKnown < knownEnd || nextAdded < addedEnd; slot++) {
+      const isKnownFirst =
+        nextAdded === addedEnd ||
+        (nextKnown < knownEnd && known.time[nextKnown] <= events.departure[added.rows[nextAdded]]);
+      time[slot] = isKnownFirst ? known.time[nextKnown] : events.departure[added.rows[nextAdded]];
+      event[slot] = isKnownFirst ? known.event[nextKnown++] : added.rows[nextAdded++];
+    }
+    first[place + 1] = slot;
+  }
+
+  await inTurns(0, base.placeCount, (from, until) => {
+    for (let place = from; place < until; place++) merge(place);
+  });
+  return { first, time, event };
+}
