@@ -1,10 +1,12 @@
 import { runKey } from '../live/snapshot';
-import type { Option } from '../router/find-options';
 import { isLiveDuring } from '../router/changed-runs';
+import type { Option } from '../router/find-options';
 import type { Bookmark } from './cursor';
 import { driftAround } from './drift';
 import { compareRanks, Listed, otherSide } from './listed';
-import { ANY_TIME, optionsOf, SLOWER_SECONDS, type Search } from './search';
+import { ANY_TIME, optionsOf, type Search } from './search';
+
+const LEAST_OVERRUN_SECONDS = 12 * 3600;
 
 const signOf = ({ heading }: Bookmark) => (heading === 'later' ? 1 : -1);
 
@@ -29,13 +31,16 @@ function periodsPast(search: Search, bookmark: Bookmark) {
   else asked.untilSec = around.untilSec;
 
   const mark = past ? driftAround(snapshot, from.stations, 'from', past[0]) : ANY_TIME;
-  const markSec = past && !crossesOver(search, bookmark) ? past[0] : askedSec;
+  const [leftSec, arrivedSec] = past && !crossesOver(search, bookmark) ? past : [askedSec, askedSec];
   if (heading === 'later') {
     departure.fromSec = Math.max(departure.fromSec, mark.fromSec);
-    arrival.untilSec = Math.min(arrival.untilSec, markSec + horizonSeconds);
+    arrival.untilSec = Math.min(
+      arrival.untilSec,
+      Math.min(arrivedSec, leftSec + horizonSeconds) + horizonSeconds,
+    );
   } else {
     departure.untilSec = Math.min(departure.untilSec, mark.untilSec);
-    departure.fromSec = Math.max(departure.fromSec, markSec - horizonSeconds);
+    departure.fromSec = Math.max(departure.fromSec, leftSec - horizonSeconds);
   }
   return { departure, arrival };
 }
@@ -53,18 +58,16 @@ async function listSide(search: Search, bookmark: Bookmark, count: number): Prom
     !isDeleted(listed.option);
 
   const { departure, arrival } = periodsPast(search, bookmark);
-  const take = heading === 'later' ? 'first' : 'last';
   // The next page starts from this one's last departure, so a slow option that leaves before it must be here.
-  const overrunSeconds = Math.max(SLOWER_SECONDS, snapshot.plan.longestRunSeconds);
-  const counts = (option: Option) => isWanted(new Listed(search, option, false));
-  const planned = await optionsOf(search, 'planned', {
+  const overrunSeconds = Math.max(LEAST_OVERRUN_SECONDS, snapshot.plan.longestRunSeconds);
+  const sought = {
     departure,
     arrival,
-    take,
-    count,
-    counts,
+    take: heading === 'later' ? 'first' : 'last',
     overrunSeconds,
-  });
+  } as const;
+  const counts = (option: Option) => isWanted(new Listed(search, option, false));
+  const planned = await optionsOf(search, 'planned', { ...sought, count, counts });
   const timetable = planned.map((option) => new Listed(search, option, false));
   const list = timetable.filter(isWanted);
 
@@ -75,8 +78,7 @@ async function listSide(search: Search, bookmark: Bookmark, count: number): Prom
     else departure.fromSec = Math.max(departure.fromSec, around.fromSec);
   }
   if (isLiveDuring(snapshot, { fromSec: departure.fromSec, untilSec: arrival.untilSec })) {
-    const sought = { departure, arrival, take, count: Infinity, counts: undefined, overrunSeconds } as const;
-    for (const option of await optionsOf(search, 'expected', sought)) {
+    for (const option of await optionsOf(search, 'expected', { ...sought, count: Infinity })) {
       const live = new Listed(search, option, true);
       const isWithin = farthest === undefined || sign * (farthest - live.rank[0]) >= 0;
       if (isWithin && isWanted(live) && !timetable.some((known) => known.matches(live))) list.push(live);

@@ -73,11 +73,12 @@ export async function planPage(
 
   const notices = [from.notice, to.notice].filter((notice) => notice !== undefined);
   const isEmpty = page.journeys.length === 0;
-  const pagedToSec =
-    isEmpty && cursor?.heading === 'later' && (cursor.past?.[0] ?? askedSec) + horizonSeconds;
-  if (isPastTimetable(plan, pagedToSec || askedSec)) notices.push(timetableEnds(plan));
-  else if (isEmpty)
+  const ranOutAtSec = isEmpty && cursor?.heading === 'later' ? cursor.past?.[1] : undefined;
+  if (isPastTimetable(plan, ranOutAtSec === undefined ? askedSec : ranOutAtSec + horizonSeconds)) {
+    notices.push(timetableEnds(plan));
+  } else if (isEmpty) {
     notices.push(cursor ? { code: 'no_service' } : await noService(snapshot, request, surroundings));
+  }
 
   const disruptions = disruptionsOf(snapshot, page.journeys, surroundings.languages, nowMs);
   return { ...page, notices, disruptions, live };

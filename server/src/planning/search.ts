@@ -11,7 +11,7 @@ import type { Walking } from '../walking/walking';
 import { journeyEnd, knownStation, wholeWalk, type JourneyEnd, type TimedWalk } from './ends';
 
 /** An option that only saves changes may be this much slower. */
-export const SLOWER_SECONDS = 3600;
+const SLOWER_SECONDS = 3600;
 
 export const ANY_TIME: Period = { fromSec: -Infinity, untilSec: Infinity };
 

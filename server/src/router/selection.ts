@@ -1,3 +1,4 @@
+import { DAY_SECONDS } from '../timetable/calendar';
 import type { Option, OptionsQuery } from './find-options';
 import { NEVER } from './network';
 
@@ -9,7 +10,7 @@ export class Selection {
 
   constructor(
     private readonly query: OptionsQuery,
-    private readonly departures: { earliest: number },
+    private readonly departures: { earliest: number; latest: number },
   ) {}
 
   add(option: Option, leaves: number): void {
@@ -21,9 +22,16 @@ export class Selection {
     if (counted.length >= count) this.departures.earliest = counted[count - 1];
   }
 
-  /** From now on, wants only options that leave among those found so far. */
+  /**
+   * From now on, wants only options that leave among those found so far. While it has none, one that leaves
+   * within a day will still do: a long journey that runs once a day may have just left.
+   */
   close(): void {
-    const furthest = this.#options.reduce((least, { leaves }) => Math.min(least, leaves), NEVER);
+    const isEmptyHanded = this.#counted.length === 0 && this.query.count < Infinity;
+    const furthest = this.#options.reduce(
+      (least, { leaves }) => Math.min(least, leaves),
+      isEmptyHanded ? this.departures.latest - DAY_SECONDS : NEVER,
+    );
     this.departures.earliest = Math.max(this.departures.earliest, furthest);
   }
 

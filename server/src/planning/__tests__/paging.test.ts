@@ -48,6 +48,18 @@ test('a slow train that arrives past the horizon is not lost between two pages',
   ]);
 });
 
+test("a long journey that runs once a day is found when today's has just left, and on every later page", async () => {
+  const { page } = await planner(
+    new GtfsFeed().trip('S1', 'Alder 08:00, Birch 09:00').trip('S2', 'Birch 15:00, Harbour 16:00'),
+  );
+  const first = await page('Alder', 'Harbour', '08:01');
+  const second = await page('Alder', 'Harbour', '08:01', { cursor: first.later });
+  expect([first.journeys, second.journeys]).toMatchObject([
+    [{ plannedDeparture: at('08:00', '2026-06-11') }],
+    [{ plannedDeparture: at('08:00', '2026-06-12') }],
+  ]);
+});
+
 describe('at the end of the timetable', () => {
   const ends = { code: 'timetable_ends', date: '2026-06-10' };
 
