@@ -72,7 +72,9 @@ function beforeWatch(
   const isEvening = nowMs >= fromMs && nowMs < untilMs;
   const isChanged = trip.planVersion !== snapshot.plan.version && sighting.mark !== (told.timetable ?? '');
   const mayPushMs = isChanged ? nextDaytimeMs(nowMs, sighting.timeZone) : nowMs;
-  const looks = [mayPushMs, isEvening ? nowMs + Math.ceil(ROUNDS_PER_EVENING_LOOK * roundMs) : fromMs];
+  // The evening's last round always looks, since later is too late.
+  const eveningLooks = isEvening ? [nowMs + ROUNDS_PER_EVENING_LOOK * roundMs, untilMs - roundMs] : [fromMs];
+  const looks = [mayPushMs, ...eveningLooks.map(Math.ceil)];
   return {
     isEvening,
     isImportDue: isChanged && mayPushMs === nowMs,
