@@ -1,4 +1,6 @@
+import { seedAddresses } from '@perron/dev/sample/addresses';
 import { expect, test } from './support/fixtures';
+import { button, choose, options } from './support/planner';
 
 const IN_UTRECHT = { latitude: 52.0907, longitude: 5.1214 };
 
@@ -72,4 +74,46 @@ test('tiles come from the device the second time, and the list stays when they c
   await expect(page.getByText('The map cannot load right now')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'On this map' })).toBeVisible();
   await app.look('nearby-no-tiles');
+});
+
+test("Account shows the map cache's size, and clears it", async ({ app, page }) => {
+  await app.open('/nearby');
+  await tilesDrawn(page);
+  await button(page, 'Back').click();
+  await app.tab('Account');
+  await button(page, /^Clear map cache 0\.\d MB of 100 MB/).click();
+  await expect(button(page, /^Clear map cache 0 MB/)).toBeVisible();
+  const files = await page.evaluate(async () =>
+    (await (await caches.open('perron-map-tiles')).keys()).map(({ url }) => url),
+  );
+  expect(files.filter((file) => file.endsWith('.png'))).toEqual([]);
+});
+
+test('plans from a typed address to a point picked on the map', async ({ app, page, server }) => {
+  await seedAddresses(server.context.db);
+  await expect.poll(async () => (await server.api.get('/v1/network')).body.features.addresses).toBe(true);
+  await app.open();
+  await choose(page, 'From', 'Kerkstraat 12, Utrecht', 'kerkstr 12 utrecht');
+  await choose(page, 'To', 'Zwolle');
+
+  await button(page, /^To:/).click();
+  await button(page, 'Pick on map').click();
+  await tilesDrawn(page);
+  const named = page.waitForResponse(/places\/reverse/);
+  await page.getByRole('group', { name: 'Map to pick a point on' }).click({ position: { x: 90, y: 160 } });
+  const { place } = await (await named).json();
+  expect(place.label).toMatch(/ \d+, Zwolle$/);
+  await expect(page.getByRole('dialog').getByText(place.label).first()).toBeVisible();
+  await app.look('pick-on-map');
+  await button(page, 'Choose this point').click();
+
+  await button(page, 'Plan').click();
+  await options(page).first().click();
+  await expect(
+    page.getByRole('img', { name: 'Map of the walk from Kerkstraat 12, Utrecht to Utrecht Centraal' }),
+  ).toBeVisible();
+  await expect(
+    page.getByRole('img', { name: `Map of the walk from Zwolle to ${place.label}` }),
+  ).toBeAttached();
+  await app.look('door-to-door');
 });

@@ -3,8 +3,6 @@ import { listen } from '@perron/server/http/listen';
 import express from 'express';
 import { liveMessage, type LiveEntity } from '../feeds/live-message';
 
-export type FeedServer = Awaited<ReturnType<typeof startFeedServer>>;
-
 /** Stands in for the railway's feed provider, in real GTFS and GTFS-Realtime. Assign to change what it serves. */
 export async function startFeedServer(clock: Clock, timetable: Uint8Array) {
   const app = express();

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-export const Instant = z.iso.datetime({ offset: true });
+/** ISO 8601, with or without seconds. */
+export const Instant = z
+  .union(
+    [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })],
+    'Expected an instant such as 2027-03-01T08:15:00Z',
+  )
+  .meta({ id: 'Instant' });
 
 /** A calendar day, `YYYY-MM-DD`. */
 export const Day = z.iso.date();

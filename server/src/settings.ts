@@ -104,8 +104,6 @@ const COMPANIONS: [Name, Name][] = [
   ['SMS_GATEWAY_DOMAIN', 'SMTP_URL'],
 ];
 
-export class SettingsError extends Error {}
-
 // The value is never repeated, because it may hold a password.
 const fault = (name: Name, what: string) => `${name} ${what}. Expected ${schema.shape[name].description}.`;
 
@@ -118,18 +116,17 @@ export function readSomeSettings<N extends Name>(environment: Environment, names
     if (!result.success) faults.push(fault(name, text ? 'is not valid' : 'is not set'));
     return [name, result.data];
   });
-  if (faults.length > 0) throw new SettingsError(faults.join('\n'));
+  if (faults.length > 0) throw new Error(faults.join('\n'));
   return Object.fromEntries(entries) as Pick<Settings, N>;
 }
 
 export function readSettings(environment: Environment): Settings {
   const settings = readSomeSettings(environment, schema.keyof().options);
   for (const [given, needed] of COMPANIONS) {
-    if (settings[given] && !settings[needed])
-      throw new SettingsError(fault(needed, `is needed with ${given}`));
+    if (settings[given] && !settings[needed]) throw new Error(fault(needed, `is needed with ${given}`));
   }
   if (![1, settings.GTFS_RT_URLS.length].includes(settings.GTFS_RT_POLL_SECONDS.length)) {
-    throw new SettingsError(fault('GTFS_RT_POLL_SECONDS', 'is not valid'));
+    throw new Error(fault('GTFS_RT_POLL_SECONDS', 'is not valid'));
   }
   return settings;
 }

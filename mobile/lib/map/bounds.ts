@@ -14,7 +14,7 @@ export const centreOf = ({ south, west, north, east }: Bounds): Point => ({
   lon: (west + east) / 2,
 });
 
-export const boundsAround = ({ lat, lon }: Point, latSpan: number, lonSpan: number): Bounds => ({
+const boundsAround = ({ lat, lon }: Point, latSpan: number, lonSpan: number): Bounds => ({
   south: lat - latSpan / 2,
   west: lon - lonSpan / 2,
   north: lat + latSpan / 2,

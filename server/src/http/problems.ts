@@ -12,8 +12,9 @@ function asRefusal(error: unknown, log: Logger): Refusal {
 
   // Express and its body parser mark the client's faults with a status.
   const { status = 500 } = Object(error) as { status?: number };
-  if (status === 404) return new Refusal('not_found', 'Nothing is served at this address.');
-  if (status < 500) return new Refusal('malformed_request', 'The address or the JSON body cannot be read.');
+  if (status === 404 || error instanceof URIError)
+    return new Refusal('not_found', 'Nothing is served at this address.');
+  if (status < 500) return new Refusal('malformed_request', 'The body cannot be read as JSON.');
 
   log.error({ err: error }, 'A request failed');
   return isOutage(error)
