@@ -5,7 +5,7 @@ export function tileFolder(): TileFolder {
   const directory = new Directory(Paths.cache, 'map-tiles');
   const file = (name: string) => new File(directory, name);
   return {
-    uri: directory.uri,
+    uri: directory.uri.replace(/\/?$/, '/'),
     list: async () => (directory.exists ? directory.list().map(({ name }) => name) : []),
     bytes: async (name) => file(name).bytes(),
     text: async (name) => file(name).text(),
