@@ -81,5 +81,6 @@ export function JourneyScreen({
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  main: { flexGrow: 1, maxWidth: '100%' },
+  // Side by side, the main button takes the room. On a line of its own, so does Share.
+  main: { flexGrow: 100, maxWidth: '100%' },
 });

@@ -29,7 +29,13 @@ export function ShareButton(planned: PlannedJourney) {
 
   return (
     <>
-      <Button variant="secondary" icon="share-variant-outline" label={t('journey.share')} onPress={share} />
+      <Button
+        variant="secondary"
+        icon="share-variant-outline"
+        label={t('journey.share')}
+        onPress={share}
+        style={{ flexGrow: 1 }}
+      />
       {toCopy !== undefined && (
         <Sheet
           title={t('journey.shareTitle')}

@@ -44,22 +44,17 @@ export function ResultsScreen({ query }: { query: JourneyQuery }) {
   }
 
   return (
-    <Screen
-      {...useRouteTitle(query)}
-      onRefresh={results.refetch}
-      actions={<RefreshButton query={results} />}
-      header={
-        <ChipRow scroll>
-          <Chip
-            icon="clock-outline"
-            label={t(`planner.when.${query.mode}`)}
-            detail={format.dayAndTime(query.dateTime, zoneOfSearch(query, stations))}
-            onPress={() => setSheet('when')}
-          />
-          <OptionsChip options={options} onPress={() => setSheet('options')} />
-        </ChipRow>
-      }
-    >
+    <Screen {...useRouteTitle(query)} onRefresh={results.refetch} actions={<RefreshButton query={results} />}>
+      {' '}
+      <ChipRow>
+        <Chip
+          icon="clock-outline"
+          label={t(`planner.when.${query.mode}`)}
+          detail={format.dayAndTime(query.dateTime, zoneOfSearch(query, stations))}
+          onPress={() => setSheet('when')}
+        />
+        <OptionsChip options={options} onPress={() => setSheet('options')} />
+      </ChipRow>
       <Loaded query={results} skeleton={<JourneySkeleton rows={5} />} offlineText={t('planner.offline')}>
         {(list) =>
           list.journeys.length > 0 ? (

@@ -1,6 +1,14 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ModalProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space, themedStyles } from '../../../lib/theme';
 import { IconButton } from './Button';
@@ -38,7 +46,7 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
+    <CoverableModal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -77,6 +85,23 @@ export function Sheet({
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
+    </CoverableModal>
+  );
+}
+
+const CoverContext = createContext<((covered: boolean) => void) | undefined>(undefined);
+
+/** Phones hide a modal from screen readers while another is open over it. A browser has to be told. */
+function CoverableModal({ children, ...modal }: ModalProps) {
+  const [covered, setCovered] = useState(false);
+  const coverParent = use(CoverContext);
+  useEffect(() => {
+    coverParent?.(true);
+    return () => coverParent?.(false);
+  }, [coverParent]);
+  return (
+    <Modal {...modal} aria-hidden={covered && Platform.OS === 'web'}>
+      <CoverContext value={setCovered}>{children}</CoverContext>
     </Modal>
   );
 }
