@@ -93,10 +93,9 @@ export function findRun(runs: Network['runs'], { trip, day }: Run, from = 0, unt
 
 /** The first index from `low` up to `high` at which the rising `times` reach `time`. */
 export function firstFrom(times: Int32Array, low: number, high: number, time: number): number {
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (times[middle] < time) low = middle + 1;
-    else high = middle;
+  for (let length = high - low; length > 0; length >>= 1) {
+    // The sign of the difference stands in for a branch, which the processor would guess wrong half the time.
+    low += (length - (length >> 1)) & ((times[low + (length >> 1)] - time) >> 31);
   }
   return low;
 }

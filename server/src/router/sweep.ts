@@ -178,7 +178,8 @@ export class Sweep {
 
   /** Boards every departure that the last round's alightings newly bring within reach. */
   #change(trains: number, notBefore: number): void {
-    const { limits, reached, alightings, barsBoarding, network, changes } = this;
+    const { limits, reached, alightings, barsBoarding, network } = this;
+    const { first: firstLink, to: linked, leastSeconds, mostSeconds, quickestSeconds } = this.changes;
     const { place, arrival, flags } = network.events;
     const { first, time, event: departing } = network.departures;
     const { seconds: secondsLeft, trains: trainsLeft } = this.bounds;
@@ -190,20 +191,20 @@ export class Sweep {
       const alighting = alightings[index] - stateShift;
       const here = place[alighting];
 
-      for (let link = changes.first[here]; link < changes.first[here + 1]; link++) {
-        const station = changes.to[link];
+      for (let link = firstLink[here]; link < firstLink[here + 1]; link++) {
+        const station = linked[link];
         const node = beforeVia ? station + network.placeCount : station;
-        const ready = Math.max(notBefore, arrival[alighting] + changes.leastSeconds[link]);
+        const ready = Math.max(notBefore, arrival[alighting] + leastSeconds[link]);
         const slots = node * MOST_TRAINS;
         let open = unboarded[slots + trains - 1] || first[station + 1];
         if (time[open - 1] < ready) continue;
 
         const more = Math.max(0, trainsLeft[node] - 1);
-        const tooLate = limits[trains + more] - secondsLeft[node] - more * changes.quickestSeconds;
+        const tooLate = limits[trains + more] - secondsLeft[node] - more * quickestSeconds;
         if (ready >= tooLate) continue;
         if (time[open - 1] >= tooLate) open = firstFrom(time, first[station], open, tooLate);
 
-        const surelyReady = arrival[alighting] + changes.mostSeconds[link];
+        const surelyReady = arrival[alighting] + mostSeconds[link];
         for (let next = open - 1; time[next] >= ready; next--) {
           const boarding = departing[next];
           if ((flags[boarding] & barsBoarding) === 0 && reached[boarding + 1 + stateShift] > trains) {
