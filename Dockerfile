@@ -11,7 +11,7 @@ COPY domain/package.json domain/
 COPY server/package.json server/
 RUN npm ci --omit=dev --workspace server --workspace domain && npm cache clean --force
 COPY server/drizzle server/drizzle
-COPY server/legal server/legal
+COPY server/pages server/pages
 COPY --from=build /perron/server/dist server/dist
 COPY --from=build /perron/admin/dist admin/dist
 USER node

@@ -84,7 +84,7 @@ test('the built server plans from a folder with neither dev/ nor the development
     'server/package.json',
     'server/dist',
     'server/drizzle',
-    'server/legal',
+    'server/pages',
     'admin/dist',
     ...packages,
   ]) {

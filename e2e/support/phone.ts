@@ -7,7 +7,7 @@ import type { Page } from '@playwright/test';
 import { look } from './look';
 
 const APP_FOLDER = projectPath('dev/mobile/dist');
-const SERVER_PATHS = /^\/(v1|admin|dev|legal)(\/|$)/;
+const SERVER_PATHS = /^\/(v1|admin|dev|legal|shared|pages)(\/|$)/;
 
 function appFile(url: string): string {
   const file = join(APP_FOLDER, decodeURIComponent(new URL(url).pathname));

@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 const folder = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
 export const MIGRATIONS_FOLDER = folder('../drizzle');
-export const LEGAL_FOLDER = folder('../legal');
+export const PAGES_FOLDER = folder('../pages');
 export const PANEL_FOLDER = folder('../../admin/dist');
 
 /** The build emits a worker under this same name. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { calendarFile } from '../../lib/journey/calendar-file';
 import { useJourneyWords } from '../../lib/journey/journey-words';
 import { returnQuery } from '../../lib/journey/onward-searches';
-import { journeyLink } from '../../lib/journey/open-journey';
+import { useJourneyLink } from '../../lib/journey/open-journey';
 import { searchOf, type Search } from '../../lib/planner/search';
 import { usePlan } from '../../lib/planner/use-plan';
 import { useOnline } from '../../lib/query/online';
@@ -18,6 +18,7 @@ import { ListRow, RowsCard } from '../ui';
 export function MoreActions(planned: PlannedJourney) {
   const { t } = useTranslation();
   const { clock, crashes } = useServices();
+  const link = useJourneyLink(planned);
   const words = useJourneyWords();
   const stations = useStations();
   const online = useOnline();
@@ -26,7 +27,7 @@ export function MoreActions(planned: PlannedJourney) {
   const [wayBack, setWayBack] = useState<Search>();
 
   const addToCalendar = () =>
-    shareFile(calendarFile(planned.journey, journeyLink(planned), words)).catch((error: unknown) => {
+    shareFile(calendarFile(planned.journey, link, words)).catch((error: unknown) => {
       crashes.record(error);
       showSnack({ text: t('journey.calendarFailed') });
     });

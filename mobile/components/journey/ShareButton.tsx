@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { journeyText } from '../../lib/journey/journey-text';
 import { useJourneyWords } from '../../lib/journey/journey-words';
-import { journeyLink } from '../../lib/journey/open-journey';
+import { useJourneyLink } from '../../lib/journey/open-journey';
 import { shareText } from '../../lib/share/share';
 import { useSnackbar } from '../../lib/snackbar';
 import { Button, Sheet, Text } from '../ui';
@@ -12,12 +12,13 @@ import { Button, Sheet, Text } from '../ui';
 /** Opens the system's share sheet or, where there is none, offers the text to copy. */
 export function ShareButton(planned: PlannedJourney) {
   const { t } = useTranslation();
+  const link = useJourneyLink(planned);
   const words = useJourneyWords();
   const showSnack = useSnackbar();
   const [toCopy, setToCopy] = useState<string>();
 
   function share() {
-    const text = journeyText(planned.journey, journeyLink(planned), words);
+    const text = journeyText(planned.journey, link, words);
     shareText(text).catch(() => setToCopy(text));
   }
 

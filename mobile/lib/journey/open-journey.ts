@@ -5,7 +5,9 @@ import { useQueryClient } from '@tanstack/react-query';
 import { createURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { useCallback } from 'react';
+import { Platform } from 'react-native';
 import { queryParams, type Params } from '../planner/query-params';
+import { useServices } from '../services';
 
 export interface OpenJourney extends PlannedJourney {
   disruptions: Disruption[];
@@ -21,8 +23,12 @@ const journeyParams = ({ query, journey }: PlannedJourney) => ({
 
 export const journeyKey = (params: Params) => ['journey', params];
 
-export const journeyLink = (planned: PlannedJourney) =>
-  `${createURL('journey')}?${new URLSearchParams(journeyParams(planned))}`;
+/** Chat apps make only web addresses tappable, so a phone's link goes through a page of the server. */
+export function useJourneyLink(planned: PlannedJourney): string {
+  const { url } = useServices().backend;
+  const params = new URLSearchParams(journeyParams(planned));
+  return Platform.OS === 'web' ? `${createURL('journey')}?${params}` : new URL(`/shared#${params}`, url).href;
+}
 
 /** Gives the function that opens Journey detail at once, with what is known already. */
 export function useOpenJourney() {

@@ -6,7 +6,7 @@ import helmet from 'helmet';
 import { Counter } from 'prom-client';
 import type { Context } from '../feature';
 import { PANEL_FOLDER } from '../folders';
-import { legalPages } from '../legal/pages';
+import { publicPages } from '../pages/pages';
 import { withAdmission } from './admission';
 import type { Endpoint } from './endpoint';
 import { openApiDocument } from './openapi';
@@ -41,7 +41,7 @@ export function createApp(context: Context, endpoints: Endpoint[]): RequestListe
   app.get('/v1/openapi.json', (_request, response) =>
     response.json((document ??= openApiDocument(endpoints))),
   );
-  app.use('/legal', legalPages(context));
+  app.use(publicPages(context));
   app.use('/admin', express.static(PANEL_FOLDER));
 
   app.use(() => {

@@ -92,7 +92,17 @@ button {
   background: none;
 }
 
-button {
+.button {
+  display: block;
+  margin: 16px 0;
+  border-radius: 12px;
+  line-height: 48px;
+  text-align: center;
+  text-decoration: none;
+}
+
+button,
+.button {
   border: 0;
   font-weight: 600;
   color: #0f172a;

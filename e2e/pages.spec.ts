@@ -20,3 +20,12 @@ test('an account can be deleted without the app', async ({ app, page, server }) 
   await expect(page.getByRole('status')).toHaveText('Your account is deleted.');
   await server.api.get('/v1/me').auth(token, { type: 'bearer' }).expect(401);
 });
+
+test("a phone's shared link leads into the app", async ({ app, page }) => {
+  await app.open('/shared#from=UT&to=ASD');
+  await expect(page.getByRole('link', { name: 'Open in Perron' })).toHaveAttribute(
+    'href',
+    'perron://journey?from=UT&to=ASD',
+  );
+  await app.look('shared-link');
+});
