@@ -30,7 +30,7 @@ export interface OptionsQuery {
   /** An option that only saves changes is dropped if it is more than this slower, unless it is direct. */
   slowerSeconds: number;
   longestSeconds: number;
-  /** With 'first': an option may arrive this long after the period if it leaves before another, or is the only one. */
+  /** With 'first': how long after the period an option may arrive if it leaves before another, or alone. */
   overrunSeconds?: number;
 }
 
