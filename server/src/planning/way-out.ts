@@ -1,11 +1,14 @@
 import { isRide, type Journey } from '@perron/domain/journey';
 import { arrivalMs, departureMs, isBroken, journeyArrivalMs } from '@perron/domain/journey-state';
+import { LIMITS } from '@perron/domain/limits';
 import type { PlannedJourney } from '@perron/domain/planning';
 import { DAY_MS, toInstant, toMs } from '@perron/domain/time';
 import type { JourneyPart } from '../journeys/describe';
 import { RunView } from '../live/run-view';
 import type { Snapshot } from '../live/snapshot';
 import { findWayOn } from '../router/find-way-on';
+import type { Wishes } from '../router/sweep';
+import { findStation } from '../timetable/lookup';
 import { boardingOf, journeyOf, onFoot, withWalks, withWalksOn } from './parts';
 import {
   hasKnownStations,
@@ -83,13 +86,18 @@ async function fromTheStart(
   return { replacement: journeyOf(search, [{ ...walked, plannedDep, plannedArr }, ...parts]), onward };
 }
 
-function callsAtVia({ snapshot, wishes }: Search, parts: JourneyPart[]): boolean {
-  const viaId = wishes.viaStation === undefined ? undefined : snapshot.plan.stations[wishes.viaStation].id;
-  return parts.some(
-    (part) =>
-      'trip' in part &&
-      new RunView(snapshot, part).calls(part.from, part.to).some(({ stationId }) => stationId === viaId),
-  );
+/** What the traveller's options still ask after these parts: the via station may be met, and changes used up. */
+function wishesAfter({ snapshot, wishes }: Search, parts: JourneyPart[]): Wishes {
+  const { viaStation, maxTransfers = LIMITS.transfers } = wishes;
+  const rides = parts.filter((part) => 'trip' in part);
+  const calls = rides.flatMap((ride) => new RunView(snapshot, ride).calls(ride.from, ride.to));
+  const isPastVia = calls.some(({ stationId }) => findStation(snapshot.plan, stationId) === viaStation);
+  const changesMade = rides.filter(({ staySeated }) => !staySeated).length - 1;
+  return {
+    ...wishes,
+    viaStation: isPastVia ? undefined : viaStation,
+    maxTransfers: Math.max(0, maxTransfers - changesMade),
+  };
 }
 
 async function fromUnderWay(
@@ -101,11 +109,10 @@ async function fromUnderWay(
   for (const aboard of places) {
     const leftSec = boardingOf(snapshot, aboard).expectedSec;
     if (leftSec < nowSec - horizonSeconds) continue;
-    const isPastVia = callsAtVia(search, [...behind, { ...ride, to: aboard.from }]);
     const spans = await findWayOn(snapshot, {
       aboard,
       destinations: search.to.stations,
-      wishes: isPastVia ? { ...search.wishes, viaStation: undefined } : search.wishes,
+      wishes: wishesAfter(search, [...behind, { ...ride, to: aboard.from }]),
       nowSec,
       period: { fromSec: Math.min(leftSec, nowSec), untilSec: nowSec + horizonSeconds },
     });

@@ -146,6 +146,26 @@ describe('under way', () => {
     );
   });
 
+  test.each([
+    { options: { via: 'Birch' }, onward: 'Elm 08:45 S4 08:50 Fenwick 08:55 S5 09:05 Harbour' },
+    { options: { maxTransfers: 2 }, onward: 'Elm 09:00 S6 09:30 Harbour' },
+  ])('counts what lies behind towards $options', async ({ options, onward }) => {
+    const feed = grid(`
+      train  Alder  Birch  Cedar  Elm    Fenwick  Harbour
+      IC1    08:00  08:10  -      -      -        -
+      IC2    -      08:20  08:25  08:30  -        -
+      S3     -      -      -      08:40  -        09:00
+      S4     -      -      -      08:45  08:50    -
+      S5     -      -      -      -      08:55    09:05
+      S6     -      -      -      09:00  -        09:30`);
+    const found = await morning('08:27', [cancelled('S3')], {
+      feed,
+      chosen: 'IC1 IC2 S3',
+      asked: { options },
+    });
+    expect(found.onward).toBe(onward);
+  });
+
   test('keeps the trips of a through train that lie behind', async () => {
     const block = { block_id: 1 };
     const feed = grid(
