@@ -1,4 +1,3 @@
-import type { RequestListener } from 'node:http';
 import { Registry } from 'prom-client';
 import { accountsFeature } from './accounts/feature';
 import { alertsFeature } from './alerts/feature';
@@ -11,7 +10,7 @@ import { feedbackFeature } from './feedback/feature';
 import { liveFeed } from './feeds/live-feed';
 import { ProviderLock } from './feeds/provider-lock';
 import { timetableFeed } from './feeds/timetable-feed';
-import { createApp } from './http/app';
+import { createApp, type App } from './http/app';
 import { journeysFeature } from './journeys/feature';
 import { Snapshots } from './live/snapshots';
 import { placesFeature } from './places/feature';
@@ -22,8 +21,7 @@ import type { Services } from './services';
 import { stationsFeature } from './stations/feature';
 import { createWalking } from './walking/walking';
 
-export interface Server {
-  handler: RequestListener;
+export interface Server extends App {
   context: Context;
   /** Ends background work and closes the database. Stop listening first. */
   stop(): Promise<void>;
@@ -68,7 +66,7 @@ export async function createServer(services: Services): Promise<Server> {
 
   return {
     context,
-    handler: createApp(
+    ...createApp(
       context,
       features.flatMap((feature) => feature.endpoints ?? []),
     ),

@@ -8,7 +8,7 @@ import type { Services } from './services';
 export async function serve(services: Services): Promise<void> {
   const { settings, log, mail, sms, push } = services;
   const server = await createServer(services);
-  const listener = await listen(server.handler, settings.PORT, settings.HOST);
+  const listener = await listen(server.handler, settings.PORT, settings.HOST, server.messageClasses);
   const metrics = await serveMetrics(server.context);
   const notSetUp = Object.entries({ mail, sms, push }).flatMap(([name, service]) => (service ? [] : [name]));
   log.info({ port: listener.port, metricsPort: metrics?.port, notSetUp }, 'Listening');

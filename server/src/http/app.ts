@@ -9,13 +9,19 @@ import { PANEL_FOLDER } from '../folders';
 import { publicPages } from '../pages/pages';
 import { withAdmission } from './admission';
 import type { Endpoint } from './endpoint';
+import { messageClassesFor, type MessageClasses } from './message-classes';
 import { openApiDocument } from './openapi';
 import { answerWithProblem } from './problems';
 import { Refusal } from './refusal';
 import { requestLimit } from './request-limit';
 import { requestMetrics } from './request-metrics';
 
-export function createApp(context: Context, endpoints: Endpoint[]): RequestListener {
+export interface App {
+  handler: RequestListener;
+  messageClasses: MessageClasses;
+}
+
+export function createApp(context: Context, endpoints: Endpoint[]): App {
   const { settings, log, snapshots, metrics } = context;
   const app = express();
   app.set('trust proxy', settings.TRUST_PROXY);
@@ -54,5 +60,5 @@ export function createApp(context: Context, endpoints: Endpoint[]): RequestListe
     help: 'Requests refused because the server was overloaded',
     registers: [metrics],
   });
-  return withAdmission(app, () => shed.inc());
+  return { handler: withAdmission(app, () => shed.inc()), messageClasses: messageClassesFor(app) };
 }
