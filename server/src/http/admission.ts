@@ -1,4 +1,4 @@
-import type { RequestListener } from 'node:http';
+import type { IncomingMessage, RequestListener, ServerResponse } from 'node:http';
 import { problemOf } from './problems';
 import { Refusal } from './refusal';
 
@@ -7,6 +7,8 @@ const ALWAYS_QUEUED = 100;
 const MOST_QUEUED = 1000;
 const LONGEST_WAIT_MS = 200;
 const REFUSALS_PER_START = 6;
+/** Keeps a turn short. Under ALWAYS_QUEUED, so that each start still finds a request waiting. */
+const MOST_EXTRA_STARTS = 20;
 const NEVER_QUEUED = ['/healthz', '/readyz'];
 
 const BUSY = JSON.stringify(
@@ -22,39 +24,47 @@ const BUSY_HEADERS = {
 
 /**
  * Starts one request per turn of the event loop. The rest then wait here, where their wait can be seen,
- * and not in the kernel; once it grows too long, newcomers are refused before any work is spent on them.
+ * and not in the kernel; once it grows too long, the newest are refused before any work is spent on them.
  */
 export function withAdmission(handler: RequestListener, onRefusal: () => void): RequestListener {
-  const waiting: { call: Parameters<RequestListener>; sinceMs: number }[] = [];
+  const waiting: { request: IncomingMessage; response: ServerResponse; sinceMs: number }[] = [];
   let refusedThisTurn = 0;
 
   function startNext() {
-    const [{ call }] = waiting.splice(0, 1);
-    if (!call[0].socket.destroyed) handler(...call);
+    const [{ request, response }] = waiting.splice(0, 1);
+    if (!request.socket.destroyed) handler(request, response);
+  }
+
+  function refuseSurplus() {
+    const room = performance.now() - waiting[0].sinceMs > LONGEST_WAIT_MS ? ALWAYS_QUEUED : MOST_QUEUED;
+    for (const { response } of waiting.splice(room)) {
+      refusedThisTurn++;
+      onRefusal();
+      response.writeHead(503, BUSY_HEADERS).end(BUSY);
+    }
   }
 
   function takeTurn() {
+    refuseSurplus();
     // Refusing takes time too, and must not crowd out the work.
-    const extra = Math.min(waiting.length - 2, Math.floor(refusedThisTurn / REFUSALS_PER_START));
+    const extra = Math.min(
+      MOST_EXTRA_STARTS,
+      waiting.length - 2,
+      Math.floor(refusedThisTurn / REFUSALS_PER_START),
+    );
     refusedThisTurn = 0;
     for (let count = 0; count < extra; count++) setImmediate(startNext);
     if (waiting.length > 1) setImmediate(takeTurn);
     startNext();
   }
 
-  const isOverloaded = () =>
-    waiting.length >= MOST_QUEUED ||
-    (waiting.length >= ALWAYS_QUEUED && performance.now() - waiting[0].sinceMs > LONGEST_WAIT_MS);
-
   return (request, response) => {
     if (NEVER_QUEUED.includes(request.url ?? '')) {
       handler(request, response);
-    } else if (isOverloaded()) {
-      refusedThisTurn++;
-      onRefusal();
-      response.writeHead(503, BUSY_HEADERS).end(BUSY);
-    } else if (waiting.push({ call: [request, response], sinceMs: performance.now() }) === 1) {
+    } else if (waiting.push({ request, response, sinceMs: performance.now() }) === 1) {
       setImmediate(takeTurn);
+    } else {
+      refuseSurplus();
     }
   };
 }

@@ -11,7 +11,12 @@ export interface Listener {
   close(patienceMs?: number): Promise<void>;
 }
 
-export async function listen(handler: RequestListener, port: number, host: string, classes?: MessageClasses): Promise<Listener> {
+export async function listen(
+  handler: RequestListener,
+  port: number,
+  host: string,
+  classes?: MessageClasses,
+): Promise<Listener> {
   // Longer than the usual proxy's 60 seconds, so that the proxy is the one to close an idle connection.
   const server = createServer({ ...classes, keepAliveTimeout: 65_000 }, handler);
   await once(server.listen({ port, host, backlog: 4096 }), 'listening');
