@@ -1,4 +1,4 @@
-import { parseDate, parseTime } from '../gtfs/values';
+import { parseDate, parseTime, parsingOnce } from '../gtfs/values';
 import { DAY_SECONDS, dayOrigin, runsOn, serviceDaysOverlapping } from '../timetable/calendar';
 import { startTimeOf } from '../timetable/labels';
 import { endOf, findTrips, startOf } from '../timetable/lookup';
@@ -8,6 +8,8 @@ import { epochSeconds, sent, type TripDescriptor, type TripUpdate } from './mess
 import { plannedRun } from './planned-run';
 import { tripsOfRoute } from './route-trips';
 import type { Run } from './snapshot';
+
+const startDayOf = parsingOnce(parseDate);
 
 /** The trips that a descriptor can mean: those with its id, or else with its route, direction and start. */
 export function describedTrips(plan: Timetable, descriptor: TripDescriptor): number[] {
@@ -60,7 +62,7 @@ function secondsAway(
 export function matchRun(plan: Timetable, update: TripUpdate, feedTime: number): Run | undefined {
   const trips = describedTrips(plan, update.trip);
   if (trips.length === 0) return undefined;
-  if (update.trip.startDate) return onlyRun(plan, trips, parseDate(update.trip.startDate));
+  if (update.trip.startDate) return onlyRun(plan, trips, startDayOf(update.trip.startDate));
 
   return serviceDaysOverlapping(plan, feedTime - DAY_SECONDS, feedTime + DAY_SECONDS)
     .flatMap((day) => onlyRun(plan, trips, day) ?? [])
