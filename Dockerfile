@@ -6,6 +6,8 @@ RUN npm ci --workspace admin --workspace server --workspace domain && npm run bu
 FROM node:22-slim
 WORKDIR /perron
 ENV NODE_ENV=production
+# Without a fixed threshold, glibc keeps the memory that each timetable import has freed.
+ENV MALLOC_TRIM_THRESHOLD_=1048576
 COPY package.json package-lock.json ./
 COPY domain/package.json domain/
 COPY server/package.json server/
