@@ -4,7 +4,7 @@ import { Instant, Text } from './values';
 export const Email = z.string().trim().toLowerCase().max(254).pipe(z.email());
 
 /** International form; spaces, dots, dashes and brackets are forgiven. */
-export const Phone = z
+const Phone = z
   .string()
   .max(40)
   .overwrite((typed) => typed.replace(/[\s().-]/g, ''))

@@ -86,15 +86,15 @@ export function stagesOf({ legs }: Legs): Leg[] {
 export const ridesOf = (journey: Legs): Ride[] => stagesOf(journey).filter(isRide);
 
 /** Each boarding and alighting, in order. */
-export const rideEndsOf = (journey: Legs) =>
+const rideEndsOf = (journey: Legs) =>
   ridesOf(journey).flatMap((ride) => [
     { ride, isBoarding: true, atMs: departureMs(ride), delayMin: departureDelayMin(ride) },
     { ride, isBoarding: false, atMs: arrivalMs(ride), delayMin: arrivalDelayMin(ride) },
   ]);
 
-export const departureDelayMin = (leg: Leg) => delayMinutes(leg.plannedDep, leg.expectedDep);
+const departureDelayMin = (leg: Leg) => delayMinutes(leg.plannedDep, leg.expectedDep);
 
-export const arrivalDelayMin = (leg: Leg) => delayMinutes(leg.plannedArr, leg.expectedArr);
+const arrivalDelayMin = (leg: Leg) => delayMinutes(leg.plannedArr, leg.expectedArr);
 
 /** The largest delay at any boarding or alighting, or at those from `nowMs` on. Unknown without live data. */
 export function journeyDelayMin(journey: Legs, nowMs = -Infinity): number | undefined {

@@ -1,4 +1,4 @@
-export const LANGUAGES = ['en', 'nl'] as const;
+const LANGUAGES = ['en', 'nl'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 /** "nl" for "nl-BE". */

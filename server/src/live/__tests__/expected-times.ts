@@ -2,7 +2,7 @@ import { TEST_DAY } from '@perron/dev/testing/test-day';
 import { clockTime } from '@perron/domain/time';
 import { findRun } from '../find-run';
 
-export const clock = (instant) => (instant ? clockTime(instant, 'Europe/Amsterdam') : '?');
+const clock = (instant) => (instant ? clockTime(instant, 'Europe/Amsterdam') : '?');
 
 export const seconds = (instant) => Date.parse(instant) / 1000;
 
