@@ -4,8 +4,8 @@ import { knownStations, timetableFiles, timetableSources } from '@perron/server/
 
 /** The last run may have been on another country's feed, which the server would keep beside this run's. */
 export async function forgetFeeds(databaseUrl: string): Promise<void> {
+  await migrateDatabase(databaseUrl);
   const db = openDatabase(databaseUrl);
-  await migrateDatabase(db);
   for (const table of [timetableFiles, timetableSources, knownStations, liveMessages]) await db.delete(table);
   await db.$client.end();
 }

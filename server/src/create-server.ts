@@ -2,7 +2,7 @@ import { Registry } from 'prom-client';
 import { accountsFeature } from './accounts/feature';
 import { alertsFeature } from './alerts/feature';
 import { boardsFeature } from './boards/feature';
-import { migrateDatabase, openDatabase } from './db/database';
+import { IMPATIENT, migrateDatabase, openDatabase } from './db/database';
 import { disruptionsFeature } from './disruptions/feature';
 import { editingFeature } from './editing/feature';
 import type { Context, Feature } from './feature';
@@ -30,8 +30,8 @@ export interface Server extends App {
 /** Migrates the database and starts every feature. The timetable loads in the background. */
 export async function createServer(services: Services): Promise<Server> {
   const { settings, clock, log } = services;
-  const db = openDatabase(settings.DATABASE_URL);
-  await migrateDatabase(db);
+  await migrateDatabase(settings.DATABASE_URL);
+  const db = openDatabase(settings.DATABASE_URL, IMPATIENT);
 
   const context: Context = {
     ...services,

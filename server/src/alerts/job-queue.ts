@@ -1,7 +1,7 @@
 import { lt, sql } from 'drizzle-orm';
 import { Logger, runMigrations, runTaskList, type TaskList, type WorkerPool } from 'graphile-worker';
 import type pg from 'pg';
-import { openPool, type Database, type Transaction } from '../db/database';
+import { IMPATIENT, openPool, type Database, type Transaction } from '../db/database';
 import type { Context } from '../feature';
 import { jobRunners } from './tables';
 
@@ -31,7 +31,7 @@ export class JobQueue {
     private readonly hasNewestFeeds: () => boolean,
   ) {
     // One connection listens for jobs, and the other takes and completes them.
-    this.#pgPool = openPool(context.settings.DATABASE_URL, 2);
+    this.#pgPool = openPool(context.settings.DATABASE_URL, { ...IMPATIENT, max: 2 });
     // The library's own messages quote errors, and so the values in them.
     this.#logger = new Logger(() => (level, _message, meta) => {
       if (level === 'error') context.log.warn({ err: meta?.error ?? meta?.fatalError }, 'Queued work failed');

@@ -2,23 +2,38 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { MIGRATIONS_FOLDER } from '../folders';
+import { isOutage } from './outage';
 
-export function openPool(url: string, max = 10): pg.Pool {
-  const pool = new pg.Pool({ connectionString: url, max, connectionTimeoutMillis: 3000, keepAlive: true });
+export function openPool(url: string, config: pg.PoolConfig = {}): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: 3000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    ...config,
+  });
   // An unheard error would end the process. The query that was under way reports it to its own caller.
   const ignore = () => undefined;
   return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 }
 
-export function openDatabase(url: string) {
+/** For a running server: neither it nor PostgreSQL waits for good on the other having gone silent. */
+export const IMPATIENT = { query_timeout: 30_000, idle_in_transaction_session_timeout: 30_000 };
+
+export function openDatabase(url: string, poolConfig?: pg.PoolConfig) {
   const options = { casing: 'snake_case' } as const;
-  const db = drizzle(openPool(url), options);
+  const db = drizzle(openPool(url, poolConfig), options);
   // Drizzle never releases a connection on which `begin` fails, so each outage would shrink the pool for good.
   db.transaction = async (work, config) => {
     const client = await db.$client.connect();
-    return drizzle(client, options)
-      .transaction(work, config)
-      .finally(() => client.release());
+    try {
+      const result = await drizzle(client, options).transaction(work, config);
+      client.release();
+      return result;
+    } catch (error) {
+      client.release(isOutage(error));
+      throw error;
+    }
   };
   return db;
 }
@@ -28,13 +43,13 @@ export type Database = ReturnType<typeof openDatabase>;
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 
 /** Safe when several processes start at once. */
-export async function migrateDatabase(db: Database): Promise<void> {
-  const client = await db.$client.connect();
+export async function migrateDatabase(url: string): Promise<void> {
+  // One connection, whose end releases the lock whatever went wrong.
+  const pool = openPool(url, { max: 1, idleTimeoutMillis: 0 });
   try {
-    await client.query(`select pg_advisory_lock(hashtext('perron.migrations'))`);
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_FOLDER });
+    await pool.query(`select pg_advisory_lock(hashtext('perron.migrations'))`);
+    await migrate(drizzle(pool), { migrationsFolder: MIGRATIONS_FOLDER });
   } finally {
-    // Closing the connection releases the lock, whatever went wrong.
-    client.release(true);
+    await pool.end();
   }
 }

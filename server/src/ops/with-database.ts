@@ -3,9 +3,10 @@ import { readSomeSettings } from '../settings';
 
 /** Runs a command on the database at DATABASE_URL, which may be one that no server has started on yet. */
 export async function withDatabase<T>(work: (db: Database) => Promise<T>): Promise<T> {
-  const db = openDatabase(readSomeSettings(process.env, ['DATABASE_URL']).DATABASE_URL);
+  const { DATABASE_URL } = readSomeSettings(process.env, ['DATABASE_URL']);
+  await migrateDatabase(DATABASE_URL);
+  const db = openDatabase(DATABASE_URL);
   try {
-    await migrateDatabase(db);
     return await work(db);
   } finally {
     await db.$client.end();

@@ -23,6 +23,15 @@ test('two servers migrate at once, push once between them, and one carries on al
   expect((await kim.list(second)).body.savedTrips).toHaveLength(1);
 });
 
+test('a second server takes over from one that has frozen', async () => {
+  const { start, traveller, feed, pushes } = await deployment();
+  const frozen = await start();
+  await traveller(await start());
+  process.kill(frozen.pid, 'SIGSTOP');
+  feed.live = () => [delayed('IC1', 6)];
+  await eventually(() => pushes).toHaveLength(1);
+});
+
 test('a server killed while it stores a new timetable comes back on the last good one', async () => {
   const { start, lines, feed, holdWritesTo } = await deployment();
   const killed = await start();

@@ -109,7 +109,7 @@ test('an outage in the middle of a delivery is outlived, signs nobody out and lo
   const server = await serverForTest({ timetable: lines(), settings: QUICK, services: { log } });
   const kim = await watcher(server, { device: { token: 'secret-device' } });
   const name = new URL(server.databaseUrl).pathname.slice(1);
-  const admin = openPool(new URL('postgres', server.databaseUrl).href, 1);
+  const admin = openPool(new URL('postgres', server.databaseUrl).href);
   onTestFinished(() => admin.end());
 
   vi.spyOn(server.pushes, 'send').mockImplementationOnce(async () => {

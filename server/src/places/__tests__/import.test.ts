@@ -33,7 +33,7 @@ let database, db, migratedLayout;
 beforeAll(async () => {
   database = await scratchDatabase();
   db = openDatabase(database.url);
-  await migrateDatabase(db);
+  await migrateDatabase(database.url);
   migratedLayout = await layout();
 });
 afterAll(async () => {
