@@ -117,14 +117,15 @@ test('shares as text', async () => {
     '08:00 Alder, expected 08:07, platform 6 instead of 4',
     '08:40 Harbour, expected 08:47, platform 2',
     '',
-    expect.stringMatching(/^Live times in Perron: \w+:\/\/journey\?\S+$/),
+    expect.stringMatching(/^Live times in Perron: https?:\/\/\S+\/shared#\S+$/),
   ]);
 });
 
 describe('a shared link', () => {
   async function share() {
     const app = await renderJourney(lateJourney());
-    const [link] = /\/journey\?\S+/.exec(await sharedText());
+    // The server's page hands what follows the # to the app.
+    const link = `/journey?${(await sharedText()).split('/shared#')[1]}`;
     await pass(3000);
     return { app, link };
   }
