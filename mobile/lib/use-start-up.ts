@@ -1,12 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useFonts } from 'expo-font';
 import { hideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { secretStorage } from './account/secret-storage';
 import { createTraveller } from './account/traveller';
 import { createApi } from './api/client';
 import { readInstallId } from './api/install-id';
-import { fonts } from './fonts';
+import { loadFonts } from './fonts';
 import { i18n, useSystemLanguage } from './i18n';
 import { keepQueries } from './query/kept-queries';
 import { followDevice, readConnection } from './query/online';
@@ -32,15 +31,13 @@ function createParts({ backend, clock, crashes }: Services) {
 export function useStartUp() {
   const services = useServices();
   const [parts] = useState(() => createParts(services));
-  const [restored, setRestored] = useState(false);
-  const [fontsLoaded, fontError] = useFonts(fonts);
-  const ready = restored && (fontsLoaded || fontError !== null);
+  const [ready, setReady] = useState(false);
 
   useSystemLanguage();
   useEffect(() => followDevice(), []);
   useEffect(() => {
-    const reads = [keepQueries(parts.queryClient), parts.traveller.load(), readConnection()];
-    void Promise.all(reads).then(() => setRestored(true));
+    const reads = [loadFonts(), keepQueries(parts.queryClient), parts.traveller.load(), readConnection()];
+    void Promise.all(reads).then(() => setReady(true));
   }, [parts]);
   useEffect(() => {
     if (ready) void hideAsync();

@@ -1,9 +1,9 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { IconFont } from '../../../lib/fonts';
 import { radius, themedStyles, useInk, type Ink } from '../../../lib/theme';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type IconName = keyof typeof IconFont.glyphMap;
 
 const SIZES = { small: 16, medium: 20, regular: 24, large: 36 };
 
@@ -15,7 +15,7 @@ interface Props {
 
 /** Always decoration: the words beside it, or its button's label, carry the meaning. */
 export const Icon = memo(function Icon({ name, color = 'accentInk', size = 'regular' }: Props) {
-  return <MaterialCommunityIcons name={name} size={SIZES[size]} color={useInk(color)} aria-hidden />;
+  return <IconFont name={name} size={SIZES[size]} color={useInk(color)} aria-hidden />;
 });
 
 export function RingedIcon({ name, color = 'accentInk', size = 'medium' }: Props) {
