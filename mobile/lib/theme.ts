@@ -52,11 +52,9 @@ export function useInk(ink: Ink): string {
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Palette) => Styles,
 ) {
-  const sheets = {
-    light: StyleSheet.create(build(palettes.light)),
-    dark: StyleSheet.create(build(palettes.dark)),
-  };
+  const sheets: Partial<Record<keyof typeof palettes, Styles>> = {};
   return function useStyles() {
-    return sheets[useScheme()];
+    const scheme = useScheme();
+    return (sheets[scheme] ??= StyleSheet.create(build(palettes[scheme])));
   };
 }

@@ -6,12 +6,14 @@ import { FreshnessNotice, Screen } from '../../components/ui';
 import { arrangeTrips } from '../../lib/saved/trip-list';
 import { useSavedTrips } from '../../lib/saved/use-saved-trips';
 import { useTripUpdates } from '../../lib/saved/use-trip-updates';
+import { useDrawn } from '../../lib/use-drawn';
 import { useNow } from '../../lib/use-now';
 
 export default function SavedScreen() {
   const { t } = useTranslation();
   const nowMs = useNow();
-  const updates = useTripUpdates(nowMs, useIsFocused());
+  const drawn = useDrawn();
+  const updates = useTripUpdates(nowMs, useIsFocused() && drawn);
   const { coming, past } = arrangeTrips(useSavedTrips().trips, nowMs);
   const first = coming[0] ?? past[0];
 

@@ -1,9 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { radius, size, space, themedStyles } from '../../lib/theme';
 import { Icon, Text } from '../ui';
+
+/** The gesture and animation libraries are slow to start, so a list draws its first rows without them. */
+export const CanSwipeContext = createContext(true);
 
 interface Props {
   onDelete(): void;
@@ -15,6 +18,8 @@ export function SwipeToDelete({ onDelete, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [swiping, setSwiping] = useState(false);
+  const content = children((press) => swiping || press());
+  if (!use(CanSwipeContext)) return content;
   return (
     <Swipeable
       rightThreshold={2 * size.control}
@@ -31,7 +36,7 @@ export function SwipeToDelete({ onDelete, children }: Props) {
         </View>
       )}
     >
-      {children((press) => swiping || press())}
+      {content}
     </Swipeable>
   );
 }
