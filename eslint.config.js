@@ -33,4 +33,5 @@ export default defineConfig(
       'import/no-unresolved': 'off',
     },
   },
+  { files: ['**/metro.config.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 );

@@ -1,6 +1,7 @@
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { loadFonts } from './lib/fonts';
+import './lib/i18n';
 import { ServicesContext, type Services } from './lib/services';
 
 const routes = require.context('./app', true, /\.tsx$/);

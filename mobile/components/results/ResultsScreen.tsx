@@ -45,7 +45,6 @@ export function ResultsScreen({ query }: { query: JourneyQuery }) {
 
   return (
     <Screen {...useRouteTitle(query)} onRefresh={results.refetch} actions={<RefreshButton query={results} />}>
-      {' '}
       <ChipRow>
         <Chip
           icon="clock-outline"
