@@ -1,7 +1,9 @@
+// These two set themselves up, which must not wait for their first use.
+import './lib/announce';
+import './lib/i18n';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { loadFonts } from './lib/fonts';
-import './lib/i18n';
 import { ServicesContext, type Services } from './lib/services';
 
 const routes = require.context('./app', true, /\.tsx$/);

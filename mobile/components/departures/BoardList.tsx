@@ -1,5 +1,5 @@
 import { LIMITS } from '@perron/domain/limits';
-import { useEffect, useRef, type PropsWithChildren } from 'react';
+import { memo, useEffect, useRef, type ComponentProps, type PropsWithChildren } from 'react';
 import { FlatList, View } from 'react-native';
 import { trainKey, type Board, type BoardSide, type BoardTrain } from '../../lib/departures/use-board';
 import { useJourneyWords } from '../../lib/journey/journey-words';
@@ -37,15 +37,13 @@ export function BoardList({ stationId, side, board, timeZone, children }: Props)
       initialNumToRender={9}
       maxToRenderPerBatch={3}
       updateCellsBatchingPeriod={16}
-      windowSize={7}
+      windowSize={4}
       maintainVisibleContentPosition={ANCHORED}
       refreshControl={usePullToRefresh(board.refetch)}
       contentContainerStyle={styles.list}
       ListHeaderComponent={<View style={styles.above}>{children}</View>}
       renderItem={({ item, index }) => (
-        <View style={[styles.row, index === 0 && styles.first, index === trains.length - 1 && styles.last]}>
-          <BoardRow train={item} {...shared} />
-        </View>
+        <FramedRow train={item} first={index === 0} last={index === trains.length - 1} {...shared} />
       )}
       ListEmptyComponent={
         <Loaded
@@ -70,6 +68,17 @@ export function BoardList({ stationId, side, board, timeZone, children }: Props)
     />
   );
 }
+
+type FramedRowProps = ComponentProps<typeof BoardRow> & { first: boolean; last: boolean };
+
+const FramedRow = memo(function FramedRow({ first, last, ...row }: FramedRowProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.row, first && styles.first, last && styles.last]}>
+      <BoardRow {...row} />
+    </View>
+  );
+});
 
 const useStyles = themedStyles((colors) => ({
   list: { paddingHorizontal: space.md, paddingBottom: space.lg },
