@@ -1,12 +1,10 @@
-import { createContext, use, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { radius, size, space, themedStyles } from '../../lib/theme';
+import { useGesturesReady } from '../shell/Gestures';
 import { Icon, Text } from '../ui';
-
-/** The gesture and animation libraries are slow to start, so a list draws its first rows without them. */
-export const CanSwipeContext = createContext(true);
 
 interface Props {
   onDelete(): void;
@@ -19,7 +17,7 @@ export function SwipeToDelete({ onDelete, children }: Props) {
   const styles = useStyles();
   const [swiping, setSwiping] = useState(false);
   const content = children((press) => swiping || press());
-  if (!use(CanSwipeContext)) return content;
+  if (!useGesturesReady()) return content;
   return (
     <Swipeable
       rightThreshold={2 * size.control}

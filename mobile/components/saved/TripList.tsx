@@ -8,9 +8,7 @@ import { tripZone } from '../../lib/saved/use-saved-trips';
 import { useTripActions } from '../../lib/saved/use-trip-actions';
 import { useStations } from '../../lib/stations/use-stations';
 import { space } from '../../lib/theme';
-import { useDrawn } from '../../lib/use-drawn';
 import { BlankState, SectionHeading, usePullToRefresh, ZoneNotice } from '../ui';
-import { CanSwipeContext } from './SwipeToDelete';
 import { TripCard } from './TripCard';
 import { TripSettingsSheet } from './TripSettingsSheet';
 
@@ -31,7 +29,7 @@ export function TripList({ coming, past, nowMs, onRefresh, children }: Props) {
   const edited = trips.find(({ id }) => id === editedId);
 
   return (
-    <CanSwipeContext value={useDrawn()}>
+    <>
       <FlatList
         data={trips}
         // A screenful first, so that 50 trips open as quickly as 3.
@@ -70,7 +68,7 @@ export function TripList({ coming, past, nowMs, onRefresh, children }: Props) {
         }
       />
       {edited && <TripSettingsSheet trip={edited} onClose={() => setEditedId(undefined)} />}
-    </CanSwipeContext>
+    </>
   );
 }
 

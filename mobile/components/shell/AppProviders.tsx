@@ -1,11 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { PropsWithChildren } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { TravellerContext } from '../../lib/account/traveller';
 import { ApiContext } from '../../lib/api/use-api';
 import { StationsProvider } from '../../lib/stations/use-stations';
 import { StoresContext } from '../../lib/storage/use-store';
 import { useStartUp } from '../../lib/use-start-up';
+import { Gestures } from './Gestures';
 import { SnackbarHost } from './SnackbarHost';
 import { Themed } from './Themed';
 
@@ -19,9 +19,9 @@ export function AppProviders({ children }: PropsWithChildren) {
             <StoresContext value={openStore}>
               <TravellerContext value={traveller}>
                 <StationsProvider>
-                  <GestureHandlerRootView>
+                  <Gestures>
                     <SnackbarHost>{children}</SnackbarHost>
-                  </GestureHandlerRootView>
+                  </Gestures>
                 </StationsProvider>
               </TravellerContext>
             </StoresContext>
