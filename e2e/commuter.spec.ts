@@ -1,6 +1,7 @@
 import { GtfsFeed } from '@perron/dev/feeds/gtfs-feed';
 import { alert, delayed } from '@perron/dev/feeds/live-message';
 import { at, TEST_DAY } from '@perron/dev/testing/test-day';
+import { pushesSettled } from '@perron/dev/testing/traveller';
 import { shiftDay } from '@perron/domain/time';
 import { expect, test } from './support/fixtures';
 import { button } from './support/planner';
@@ -79,6 +80,7 @@ test("a commuter's bad morning", async ({ app, page, server }) => {
     await expect(savedTrips(page).first()).toHaveAccessibleName(/Today, 08:12 to 09:30/);
     await expect(savedTrips(page).last()).toHaveAccessibleName(/Tomorrow, 08:00 to 09:00.*repeats Mon–Fri/);
     await app.look('commuter-swapped');
+    await pushesSettled(server);
   });
 
   await test.step('is watched again the next day', async () => {
@@ -96,9 +98,6 @@ test("a commuter's bad morning", async ({ app, page, server }) => {
     await app.look('trip-settings');
   });
 
-  const pushed = server.pushes.sent.map(({ data }) => data);
-  const reasons = pushed
-    .filter(({ savedTripId }) => savedTripId === pushed[0].savedTripId)
-    .map(({ reason }) => reason);
+  const reasons = server.pushes.sent.map(({ data }) => data.reason);
   expect(reasons).toEqual(['works', 'delay', 'missed_change', 'delay']);
 });

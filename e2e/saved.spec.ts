@@ -139,8 +139,13 @@ test('a push tapped from a cold start opens its trip, with the Planner behind it
   await expect.poll(() => server.pushes.sent).toHaveLength(1);
 
   await app.open(`/?${new URLSearchParams({ 'tapped-push': JSON.stringify(server.pushes.sent[0].data) })}`);
-  await expect(page.getByRole('group', { name: /^IC 217 to Harbour: Leave Alder at 08:30/ })).toBeVisible();
+  const boarding = button(page, /^IC 217 to Harbour: Leave Alder at 08:30/);
+  await expect(boarding).toBeVisible();
   await app.look('way-out-cancelled');
+  await boarding.click();
+  await expect(page).toHaveURL(/station\/Alder/);
+  await button(page, 'Back').click();
+  await expect(boarding).toBeVisible();
   await button(page, 'Back').click();
   await expect(button(page, /^On the way to Harbour, Cancelled, Take the 08:30 instead/)).toBeVisible();
   await app.look('on-the-way-cancelled');

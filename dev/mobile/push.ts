@@ -2,6 +2,7 @@ import type { PushChannel, PushMessage, PushPermission } from '@perron/mobile/li
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const TOKEN_KEY = 'stand-in.push-token';
+const REFUSED_KEY = 'stand-in.push-refused';
 
 export type StandInPush = ReturnType<typeof standInPush>;
 
@@ -17,7 +18,7 @@ export function standInPush(answer: 'granted' | 'denied' = 'granted') {
 
   async function permissionState(): Promise<PushPermission> {
     if (await currentToken()) return 'granted';
-    return prompts > 0 ? answer : 'undetermined';
+    return (await AsyncStorage.getItem(REFUSED_KEY)) ? 'denied' : 'undetermined';
   }
 
   const channel: PushChannel = {
@@ -26,7 +27,10 @@ export function standInPush(answer: 'granted' | 'denied' = 'granted') {
     async register() {
       if ((await permissionState()) !== 'undetermined') return token;
       prompts += 1;
-      if (answer === 'denied') return null;
+      if (answer === 'denied') {
+        await AsyncStorage.setItem(REFUSED_KEY, 'yes');
+        return null;
+      }
       token = `stand-in-${Math.random().toString(36).slice(2)}`;
       await AsyncStorage.setItem(TOKEN_KEY, token);
       return token;

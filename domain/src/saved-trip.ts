@@ -15,19 +15,25 @@ export const TripPreferences = z.object({
 });
 export type TripPreferences = z.infer<typeof TripPreferences>;
 
-export const SaveRequest = PlannedJourney.extend(TripPreferences.shape);
+export const SaveRequest = PlannedJourney.extend({
+  ...TripPreferences.shape,
+  /** The traveller knows of the delay and the platforms that `journey` holds, so only what follows is pushed. */
+  newsSeen: z.boolean().optional(),
+});
 export type SaveRequest = z.infer<typeof SaveRequest>;
 
-export const SavedTrip = SaveRequest.extend({
-  id: z.uuid(),
-  userId: z.string().optional(),
-  thresholdMin: ThresholdMin,
-  lastNotifiedDelayMin: z.int(),
-  createdAt: Instant,
-  syncState: z.enum(['local', 'synced', 'pending_delete']),
-  expired: z.boolean(),
-  checkedAt: Instant.optional(),
-}).meta({ id: 'SavedTrip' });
+export const SavedTrip = SaveRequest.omit({ newsSeen: true })
+  .extend({
+    id: z.uuid(),
+    userId: z.string().optional(),
+    thresholdMin: ThresholdMin,
+    lastNotifiedDelayMin: z.int(),
+    createdAt: Instant,
+    syncState: z.enum(['local', 'synced', 'pending_delete']),
+    expired: z.boolean(),
+    checkedAt: Instant.optional(),
+  })
+  .meta({ id: 'SavedTrip' });
 export type SavedTrip = z.infer<typeof SavedTrip>;
 
 export const SaveAnswer = z.object({ savedTrip: SavedTrip });

@@ -188,6 +188,12 @@ export function newsFor(sighting: Sighting, before: Told, interest: Interest): {
   return { news, told };
 }
 
+/** The record of a traveller who has seen this journey as it stands. */
+export function toldBySeeing(journey: Journey, thresholdMin: number, timeZone: string, nowMs: number): Told {
+  const sighting = sight(journey, { id: 0, nowMs, timeZone, hasWorks: false, feedWord: () => 'updated' });
+  return newsFor(sighting, {}, { thresholdMin, watched: true, evening: false, imported: false }).told;
+}
+
 const GRAVEST_FIRST = ['cancelled', 'timetable', 'missed_change', 'reinstated', 'platform', 'delay'] as const;
 
 export const gravestReason = (news: News[]): PushData['reason'] =>

@@ -190,10 +190,10 @@ test('home and a starred station are one tap away, also after a restart', async 
   });
   await press(/^From:/);
   await press('Add Elm to favourites');
+  await press('Close');
   await press('Set home');
   type('quay');
   await press(QUAY.label);
-  await press('Close');
   expect(button('From: Choose a starting point')).toBeOnTheScreen();
 
   const app = await first.restart();

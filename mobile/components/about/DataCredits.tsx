@@ -34,8 +34,8 @@ export function DataCredits() {
             <WebLinkRow
               key={index}
               icon={ICONS[credit.subject]}
-              title={credit.name}
-              detail={[t(`about.credit.${credit.subject}`), credit.licence].filter(Boolean).join(' · ')}
+              title={t(`about.credit.${credit.subject}`)}
+              detail={[credit.name, credit.licence].filter(Boolean).join(' · ')}
               url={WebAddress.safeParse(credit.url).data}
             />
           ))}

@@ -12,7 +12,7 @@ import { Chip, ChipRow } from '../ui';
 
 const NEARBY = 3;
 
-/** The nearest station, the favourites, and the other stations nearby. With `onSearch`, on one line after Search. */
+/** The nearest station, the favourites, and the other stations nearby. With `onSearch`, after Search. */
 export function StationChips({ onSearch }: { onSearch?(): void }) {
   const { t } = useTranslation();
   const favourites = useFavourites().all;
@@ -37,7 +37,7 @@ export function StationChips({ onSearch }: { onSearch?(): void }) {
   ));
 
   return (
-    <ChipRow scroll={onSearch !== undefined}>
+    <ChipRow scroll>
       {onSearch && (
         <Chip
           icon="magnify"

@@ -22,7 +22,10 @@ export function JourneySummary({ journey, countdown, words, tag }: Props) {
   const [start, end] = outerStops(journey);
   const day = words.day(journey);
   const time = (stop: Stop) => <LiveTime {...stop} timeZone={words.zone(stop)} sinceDay={day} />;
-  const facts = [words.transfers(journey), words.countdown(countdown)];
+  // A narrow screen breaks the line between facts, and never inside one.
+  const facts = [words.transfers(journey), words.countdown(countdown)].flatMap(
+    (fact) => fact?.replaceAll(' ', '\u00A0') ?? [],
+  );
   return (
     <View>
       <Row style={styles.top}>
@@ -35,7 +38,7 @@ export function JourneySummary({ journey, countdown, words, tag }: Props) {
       </Row>
       <Text variant="small" color="muted">
         <Text variant="smallLabel">{words.format.duration(durationMin(journey))}</Text>
-        {` · ${facts.filter(Boolean).join(' · ')}`}
+        {` · ${facts.join('\u00A0· ')}`}
       </Text>
     </View>
   );

@@ -8,7 +8,7 @@ import { weakest, type Need } from '../../lib/journey/access';
 import { useJourneyWords } from '../../lib/journey/journey-words';
 import { endOf, startOf, stopsBetween, type Stop } from '../../lib/journey/stops';
 import { useStations } from '../../lib/stations/use-stations';
-import { space } from '../../lib/theme';
+import { size, space } from '../../lib/theme';
 import { DisruptionBanner } from '../disruptions/DisruptionBanner';
 import { FoldButton, Icon, RailLine, RIDE_ICONS, Row, StatusTag, Tag, Text, type Track } from '../ui';
 import { AccessTag } from './AccessTag';
@@ -49,7 +49,7 @@ export function RideLeg({ ride, trips, disruptions, day, needs, above, below }: 
       </StopRow>
 
       <RailLine above={track} below={track}>
-        <View accessible style={[styles.train, stops.length === 0 && styles.nonstop]}>
+        <View accessible style={styles.train}>
           <View style={styles.line}>
             <Icon name={RIDE_ICONS[ride.kind]} size="medium" />
             <Text variant="small" style={styles.words}>
@@ -61,21 +61,25 @@ export function RideLeg({ ride, trips, disruptions, day, needs, above, below }: 
               {t('journey.staySeated', { names: laterNames.join(', ') })}
             </Text>
           )}
-          <Row gap="xs">
-            <StatusTag delayMin={journeyDelayMin({ legs: [ride] })} cancelled={ride.cancelled} />
-            {needs.map((need) => (
-              <AccessTag key={need} need={need} state={weakest(trips.map((trip) => trip[need]))} />
-            ))}
-          </Row>
+          {needs.length > 0 && (
+            <Row gap="xs">
+              {needs.map((need) => (
+                <AccessTag key={need} need={need} state={weakest(trips.map((trip) => trip[need]))} />
+              ))}
+            </Row>
+          )}
         </View>
         <DisruptionBanner compact disruptions={disruptions} />
-        {stops.length > 0 && (
-          <FoldButton
-            label={t('journey.stops', { count: stops.length })}
-            unfolded={unfolded}
-            onChange={setUnfolded}
-          />
-        )}
+        <Row gap="md" style={styles.status}>
+          <StatusTag delayMin={journeyDelayMin({ legs: [ride] })} cancelled={ride.cancelled} />
+          {stops.length > 0 && (
+            <FoldButton
+              label={t('journey.stops', { count: stops.length })}
+              unfolded={unfolded}
+              onChange={setUnfolded}
+            />
+          )}
+        </Row>
       </RailLine>
 
       {unfolded &&
@@ -106,7 +110,7 @@ export function RideLeg({ ride, trips, disruptions, day, needs, above, below }: 
 
 const styles = StyleSheet.create({
   train: { gap: space.sm, paddingVertical: space.xs },
-  nonstop: { paddingBottom: space.md },
+  status: { alignContent: 'center', minHeight: size.touch, rowGap: 0, paddingTop: space.xs },
   line: { flexDirection: 'row', gap: space.xs },
   words: { flex: 1 },
   underName: { marginTop: -space.xs, marginBottom: space.sm },

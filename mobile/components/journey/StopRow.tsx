@@ -1,6 +1,8 @@
 import type { PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Stop } from '../../lib/journey/stops';
 import { useStations } from '../../lib/stations/use-stations';
+import { size, typography } from '../../lib/theme';
 import { LiveTime, PlatformSign, RailLine, Spoken, StationLink, Text, type Track } from '../ui';
 
 interface Props extends PropsWithChildren {
@@ -26,7 +28,7 @@ export function StopRow({ stop, spoken, day, above, below, minor, children }: Pr
       trailing={!stop.cancelled && <PlatformSign platforms={stop} small={minor} />}
     >
       {stop.stationId === undefined ? (
-        <Spoken text={spoken}>
+        <Spoken text={spoken} style={styles.address}>
           <Text variant="label">{stop.name}</Text>
         </Spoken>
       ) : (
@@ -43,3 +45,7 @@ export function StopRow({ stop, spoken, day, above, below, minor, children }: Pr
     </RailLine>
   );
 }
+
+const styles = StyleSheet.create({
+  address: { paddingTop: (size.touch - typography.label.lineHeight) / 2, minHeight: size.touch },
+});

@@ -14,12 +14,14 @@ interface Props {
   title: string;
   /** A place of this search: the map opens there, and addresses near it come first. */
   around?: Point;
+  /** Leaves out favourites and recent places. */
+  plain?: boolean;
   onPick(place: Place): void;
   onClose(): void;
 }
 
 /** Every way to choose a place: typing, a known place, the traveller's position or the map. */
-export function PlaceSearchSheet({ title, around, onPick, onClose }: Props) {
+export function PlaceSearchSheet({ title, around, plain, onPick, onClose }: Props) {
   const { t } = useTranslation();
   const { setUsual } = useFavourites();
   const { position } = usePosition();
@@ -51,7 +53,7 @@ export function PlaceSearchSheet({ title, around, onPick, onClose }: Props) {
         </>
       }
     >
-      {!setting && <KnownPlaces onPick={pick} onSet={setSetting} />}
+      {!plain && !setting && <KnownPlaces onPick={pick} onSet={setSetting} />}
     </TypedSearch>
   );
 }

@@ -14,6 +14,7 @@ import { useStations } from '../../lib/stations/use-stations';
 import { useStore } from '../../lib/storage/use-store';
 import { useNow } from '../../lib/use-now';
 import { ListRow, RowsCard, SectionHeading, Text } from '../ui';
+import { UsualPlacesOffer } from './UsualPlacesOffer';
 
 export function RecentSearches({ onPick }: { onPick(search: Search): void }) {
   const { t } = useTranslation();
@@ -35,7 +36,7 @@ export function RecentSearches({ onPick }: { onPick(search: Search): void }) {
 
   function row(recent: RecentSearch, position: number) {
     const { query } = recent;
-    const [from, to] = [query.from, query.to].map(stations.placeName);
+    const [from, to] = [stations.placeName(query.from), stations.placeName(query.to)];
     const when =
       searchAgain(recent, stations, nowMs).at &&
       `${t(`planner.when.${query.mode}`)} · ${format.dayAndTime(query.dateTime, zoneOfSearch(query, stations))}`;
@@ -43,8 +44,8 @@ export function RecentSearches({ onPick }: { onPick(search: Search): void }) {
       <ListRow
         key={position}
         icon="history"
-        title={`${from}\u00A0→ ${to}`}
-        detail={when}
+        title={to}
+        detail={[t('planner.fromPlace', { name: from }), when].filter(Boolean).join('\n')}
         aria-label={[t('journey.fromTo', { from, to }), when].filter(Boolean).join(', ')}
         onPress={() => onPick(searchAgain(recent, stations, clock.now()))}
       />
@@ -53,6 +54,7 @@ export function RecentSearches({ onPick }: { onPick(search: Search): void }) {
 
   return (
     <>
+      {!newest && <UsualPlacesOffer />}
       <SectionHeading
         title={t('planner.recent.title')}
         action={newest && { label: t('planner.recent.clear'), onPress: clear }}

@@ -2,7 +2,7 @@ import { daysBetween, shiftDay } from '@perron/domain/time';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../lib/format/use-format';
 import { radius, size, space, typography, useColors, useScheme } from '../../lib/theme';
-import { Row, Text } from '../ui';
+import { Icon, Row, Text } from '../ui';
 import type { WallTimePickerProps } from './wall-time-picker-props';
 
 const twoDigits = (length: number) => Array.from({ length }, (_, value) => String(value).padStart(2, '0'));
@@ -63,7 +63,10 @@ function List({ label, values, value, wordsFor = String, onChange }: ListProps) 
   const colors = useColors();
   const style = {
     minHeight: size.touch,
-    paddingInline: space.sm,
+    width: '100%',
+    appearance: 'none' as const,
+    paddingLeft: space.sm + space.xs,
+    paddingRight: space.xl,
     border: `1px solid ${colors.outline}`,
     borderRadius: radius.field,
     background: colors.card,
@@ -76,13 +79,18 @@ function List({ label, values, value, wordsFor = String, onChange }: ListProps) 
   return (
     <label style={{ display: 'grid', flexGrow: 1, gap: space.sm }}>
       <Text variant="smallLabel">{label}</Text>
-      <select value={value} onChange={({ target }) => onChange(target.value)} style={style}>
-        {values.map((each) => (
-          <option key={each} value={each}>
-            {wordsFor(each)}
-          </option>
-        ))}
-      </select>
+      <span style={{ position: 'relative', display: 'flex', alignItems: 'center' }}>
+        <select value={value} onChange={({ target }) => onChange(target.value)} style={style}>
+          {values.map((each) => (
+            <option key={each} value={each}>
+              {wordsFor(each)}
+            </option>
+          ))}
+        </select>
+        <span style={{ position: 'absolute', right: space.sm, display: 'flex', pointerEvents: 'none' }}>
+          <Icon name="chevron-down" color="muted" size="medium" />
+        </span>
+      </span>
     </label>
   );
 }

@@ -1,15 +1,13 @@
 import type { Disruption } from '@perron/domain/disruption';
 import type { Journey } from '@perron/domain/journey';
 import { ridesOf } from '@perron/domain/journey-state';
-import { StyleSheet, View } from 'react-native';
 import { journeyAccess, type Need } from '../../lib/journey/access';
 import type { JourneyWords } from '../../lib/journey/journey-words';
 import type { Countdown } from '../../lib/journey/outlook';
 import { useStations } from '../../lib/stations/use-stations';
-import { space } from '../../lib/theme';
 import { AccessTag } from '../journey/AccessTag';
 import { JourneySummary } from '../journey/JourneySummary';
-import { PlatformSign, Row, TappableCard } from '../ui';
+import { Row, TappableCard } from '../ui';
 import { RemarkLines } from './RemarkLines';
 import { remarksOn } from './remarks';
 import { StageStrip } from './StageStrip';
@@ -39,12 +37,7 @@ export function JourneyCard({ journey, disruptions, needs, countdown, words, onP
   return (
     <TappableCard aria-label={words.spokenSummary(journey, more)} onPress={onPress}>
       <JourneySummary journey={journey} countdown={countdown} words={words} />
-      <Row spread>
-        <StageStrip journey={journey} />
-        {boarding && !boarding.cancelled && (
-          <PlatformSign platforms={boarding} caption={words.t('results.platform')} />
-        )}
-      </Row>
+      <StageStrip journey={journey} />
       {access.length > 0 && (
         <Row gap="xs">
           {access.map((each) => (
@@ -56,7 +49,3 @@ export function JourneyCard({ journey, disruptions, needs, countdown, words, onP
     </TappableCard>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
-});

@@ -1,17 +1,19 @@
 import type { Disruption } from '@perron/domain/disruption';
 import type { Journey } from '@perron/domain/journey';
 import { ridesOf } from '@perron/domain/journey-state';
+import type { Platforms } from '@perron/domain/trip';
 import { SEVERITY_LOOKS, severityOf, worstOf } from '../../lib/disruptions/severity';
 import type { JourneyWords } from '../../lib/journey/journey-words';
 import { startOf } from '../../lib/journey/stops';
 import type { Tone } from '../../lib/theme';
 import { CHANGE_LOOKS } from '../journey/ChangeRow';
-import type { IconName } from '../ui';
+import { RIDE_ICONS, type IconName } from '../ui';
 
 export interface Remark {
   text: string;
   icon: IconName;
   tone: Tone;
+  platforms?: Platforms;
 }
 
 /** What the traveller should know before choosing this option. */
@@ -24,8 +26,9 @@ export function remarksOn(journey: Journey, disruptions: Disruption[], words: Jo
       const stop = startOf(ride);
       remarks.push({
         tone: 'neutral',
-        icon: 'walk',
+        icon: RIDE_ICONS[ride.kind],
         text: t('results.boardAt', { time: words.shownTime(stop), station: words.name(stop) }),
+        platforms: ride.cancelled ? undefined : ride,
       });
     }
     if (ride.cancelled) {

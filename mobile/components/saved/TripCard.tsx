@@ -17,7 +17,7 @@ import { space } from '../../lib/theme';
 import { JourneySummary } from '../journey/JourneySummary';
 import { RemarkLines } from '../results/RemarkLines';
 import { StageStrip } from '../results/StageStrip';
-import { IconButton, PlatformSign, Row, RowsCard, Tag, Tappable, Text } from '../ui';
+import { IconButton, Row, RowsCard, Tag, Tappable, Text } from '../ui';
 import { AlertSwitch } from './AlertSwitch';
 import { SwipeToDelete } from './SwipeToDelete';
 import { tripRemarks } from './trip-remarks';
@@ -81,19 +81,19 @@ export function TripCard({ trip, nowMs, onOpen, onSettings, onDelete }: Props) {
                 {repeats && <Tag icon="repeat" label={repeats} />}
                 {kept && <Tag label={t(`saved.kept.${kept}`)} />}
               </Row>
-              <Text variant="label">{`${from}\u00A0→ ${to}`}</Text>
+              <Row gap="xs" style={styles.route}>
+                <Text variant="label" style={styles.end}>{`${from}\u00A0→`}</Text>
+                <Text variant="label" style={styles.end}>
+                  {to}
+                </Text>
+              </Row>
               <JourneySummary
                 journey={journey}
                 countdown={isAhead ? countdownOf(journey, nowMs) : undefined}
                 words={words}
                 tag={<Tag {...status} />}
               />
-              {boarding && (
-                <Row spread>
-                  <StageStrip journey={journey} />
-                  <PlatformSign platforms={boarding} caption={t('results.platform')} />
-                </Row>
-              )}
+              {boarding && <StageStrip journey={journey} />}
               <RemarkLines remarks={remarks} />
             </Tappable>
             <IconButton
@@ -114,5 +114,7 @@ export function TripCard({ trip, nowMs, onOpen, onSettings, onDelete }: Props) {
 const styles = StyleSheet.create({
   trip: { gap: space.sm, padding: space.md },
   when: { marginRight: space.xxl, marginBottom: -space.xs, minHeight: space.lg },
+  route: { rowGap: 0 },
+  end: { flexShrink: 1 },
   settings: { position: 'absolute', top: space.xs, right: space.sm },
 });

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { radius, size, space, themedStyles } from '../../lib/theme';
+import { radius, size, space, themedStyles, typography } from '../../lib/theme';
 import { useRoom } from '../../lib/use-room';
 
 /** `faded` is a ride that is passed or cancelled. */
@@ -31,8 +31,11 @@ export function RailLine({ time, above, below, marker, trailing, onLayout, child
   const styles = useStyles();
   const { narrow: stacked, fontScale } = useRoom();
   const faded = above !== 'ride' && below !== 'ride';
+  // The time to go by stays level with the marker, also with a struck one below it.
+  const { lineHeight } = typography[marker === 'dot' ? 'smallLabel' : 'time'];
+  const paddingTop = time ? Math.max(0, MIDDLE - (lineHeight * fontScale) / 2) : 0;
   const timeColumn = (
-    <View aria-hidden style={[time ? styles.level : null, { minWidth: TIME_WIDTH * fontScale }]}>
+    <View aria-hidden style={[styles.time, { minWidth: TIME_WIDTH * fontScale, paddingTop }]}>
       {time}
     </View>
   );
@@ -77,6 +80,7 @@ const circle = (across: number) => ({ top: MIDDLE - across / 2, width: across, h
 
 const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row' },
+  time: { maxWidth: '100%' },
   level: { alignSelf: 'flex-start', justifyContent: 'center', minHeight: size.touch, maxWidth: '100%' },
   track: { alignItems: 'center', width: space.md, marginRight: space.sm },
   upper: { position: 'absolute', top: 0, height: MIDDLE, maxHeight: '100%', width: LINE, overflow: 'hidden' },

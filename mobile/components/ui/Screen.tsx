@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '../../lib/navigation';
 import { size, space, themedStyles } from '../../lib/theme';
+import { useRoom } from '../../lib/use-room';
 import { IconButton } from './design-system/Button';
 import { Text } from './design-system/Text';
 import { usePullToRefresh } from './use-pull-to-refresh';
@@ -42,6 +43,7 @@ export function Screen({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { narrow } = useRoom();
   const refreshControl = usePullToRefresh(onRefresh);
   const safe = {
     paddingTop: insets.top,
@@ -60,7 +62,7 @@ export function Screen({
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="small" color="muted" numberOfLines={1}>
+              <Text variant="small" color="muted" numberOfLines={narrow ? 1 : 2}>
                 {subtitle}
               </Text>
             ) : null}
@@ -95,9 +97,10 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     gap: space.xs,
     padding: space.sm,
+    paddingTop: space.md,
     paddingLeft: space.xs,
   },
-  tabTitleRow: { minHeight: size.touch + space.lg, paddingTop: space.md, paddingLeft: space.md },
+  tabTitleRow: { minHeight: size.touch + space.lg, paddingLeft: space.md },
   header: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.sm },
   content: {
     flexGrow: 1,

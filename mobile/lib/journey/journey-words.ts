@@ -12,6 +12,9 @@ import { useStations } from '../stations/use-stations';
 import { durationMin, outlookOf, type Countdown } from './outlook';
 import { endOf, outerStops, type Stop } from './stops';
 
+/** The `trainType` of a train whose feed gives it none. */
+export const UNNAMED_TRAIN = 'Train';
+
 /** A journey and its parts in words, for the screen, screen readers and sharing alike. */
 function journeyWords(t: TFunction, format: Formatter, stations: StationDirectory) {
   const name = (stop: Stop) => stations.nameOf(stop.stationId, stop.name);
@@ -30,9 +33,8 @@ function journeyWords(t: TFunction, format: Formatter, stations: StationDirector
   /** A bus is never taken for a train, whatever its line is called. */
   function service({ kind, routeName }: Pick<RunLabel, 'kind' | 'routeName'>) {
     const word = t(`common.kind.${kind}`);
-    return kind === 'train' || routeName.toLowerCase().includes(word.toLowerCase())
-      ? routeName
-      : `${word} ${routeName}`;
+    if (kind === 'train') return routeName.replace(/^\S+/, (type) => (type === UNNAMED_TRAIN ? word : type));
+    return routeName.toLowerCase().includes(word.toLowerCase()) ? routeName : `${word} ${routeName}`;
   }
 
   function outlook(journey: Journey) {

@@ -13,8 +13,10 @@ const minuteOf = (moment: Moment) => Math.floor(toMs(moment) / MINUTE_MS);
 /** Between the two times that are shown, so that the figures on the screen add up. */
 export function durationMin(journey: Pick<Journey, 'legs'>): number {
   const [start, end] = outerStops(journey);
-  // With no prediction for the arrival, a late start must not make the journey look quicker.
-  const from = end.expected === undefined ? start.planned : shownMoment(start);
+  const [, connection] = ridesOf(journey);
+  const waitsLess = connection !== undefined && toMs(shownMoment(start)) < toMs(connection.plannedDep);
+  // With no prediction for the arrival, a late start makes a journey quicker only by shortening a change.
+  const from = end.expected !== undefined || waitsLess ? shownMoment(start) : start.planned;
   return Math.max(0, minuteOf(shownMoment(end)) - minuteOf(from));
 }
 

@@ -48,7 +48,7 @@ async function send({ api, token }: Round, row: TripRow): Promise<SavedTrip | Ap
   const path = `/v1/saved-trips/${row.id}`;
   try {
     if (!isTrip(row)) return void (await api.send('DELETE', path, { token }));
-    const body = { query: row.query, journey: row.journey, ...preferencesOf(row) };
+    const body = { query: row.query, journey: row.journey, newsSeen: row.newsSeen, ...preferencesOf(row) };
     return (await api.put(path, SaveAnswer, { token, body })).savedTrip;
   } catch (error) {
     if (error instanceof ApiError && !error.temporary && error.status !== 401) return error;

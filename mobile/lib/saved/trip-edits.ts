@@ -1,4 +1,4 @@
-import type { Journey } from '@perron/domain/journey';
+import { isRide, type Journey } from '@perron/domain/journey';
 import { isRepeating } from '@perron/domain/repeats';
 import type { TripPreferences } from '@perron/domain/saved-trip';
 import { DAY_MS, toInstant, toMs, type Clock } from '@perron/domain/time';
@@ -57,7 +57,16 @@ export function tripEdits(store: TripStore, clock: Clock) {
     swap(trip: DeviceTrip, day: string, journey: Journey) {
       const { id, query, notify, thresholdMin, userId, skipDates = [] } = trip;
       void (isRepeating(trip) ? change(id, { skipDates: [...skipDates, day] }) : remove(id));
-      return add({ query, journey, notify, thresholdMin, userId, disruptions: [] });
+      return add({ query, journey, notify, thresholdMin, userId, disruptions: [], newsSeen: true });
+    },
+
+    /** Saves a retimed trip anew, so that its present times are the usual ones. */
+    keepNewTimes(trip: DeviceTrip) {
+      const legs = trip.journey.legs.map((leg) =>
+        isRide(leg) && leg.timetableChange?.kind === 'retimed' ? { ...leg, timetableChange: undefined } : leg,
+      );
+      void remove(trip.id);
+      return add({ ...trip, journey: { ...trip.journey, legs }, days: undefined, newsSeen: true });
     },
 
     /** Takes another account's trip off this phone, leaving it in that account, and gives this one a copy. */

@@ -70,6 +70,14 @@ export function useTripActions() {
     },
 
     /** Returns the new trip's id. */
+    keepNewTimes(trip: DeviceTrip): string {
+      const { id, stored } = edits.keepNewTimes(trip);
+      showSnack({ text: t('saved.retimed.kept') });
+      void warnUnless(stored);
+      return id;
+    },
+
+    /** Returns the new trip's id. */
     swap(trip: DeviceTrip, journey: Journey): string {
       const { id, stored } = edits.swap(
         trip,

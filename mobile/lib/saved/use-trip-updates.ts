@@ -78,6 +78,10 @@ export function useTripUpdates(nowMs: number, inView = true) {
     sync,
     live: near.data,
     isError: near.isError || far.isError,
-    refetch: () => queryClient.invalidateQueries(SAVED_QUERIES),
+    async refetch() {
+      await queryClient.invalidateQueries(SAVED_QUERIES);
+      const asked = queryClient.getQueryCache().findAll({ ...SAVED_QUERIES, type: 'active' });
+      return { isSuccess: asked.every(({ state }) => state.status === 'success') };
+    },
   };
 }

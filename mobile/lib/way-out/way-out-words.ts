@@ -1,8 +1,12 @@
 import type { Journey, Ride } from '@perron/domain/journey';
 import { journeyArrivalMs, ridesOf } from '@perron/domain/journey-state';
-import { MINUTE_MS, toMs } from '@perron/domain/time';
+import { HOUR_MS, MINUTE_MS, toMs } from '@perron/domain/time';
+import { shownMoment } from '../format/formatter';
 import type { JourneyWords } from '../journey/journey-words';
 import { outerStops, startOf } from '../journey/stops';
+
+/** A train that is this much later is named with its day, lest it be taken for tonight's. */
+const MUCH_LATER_MS = 3 * HOUR_MS;
 
 const isSameBoarding = (a: Ride, b: Ride) =>
   a.tripId === b.tripId && toMs(a.plannedDep) === toMs(b.plannedDep);
@@ -23,8 +27,10 @@ export function arrivalDifference(other: Journey, arrivalMs: number, { t, format
 /** "If you miss it: 09:03, 30 min later" */
 export function fallbackWords(journey: Journey, fallback: Journey, words: JourneyWords): string {
   const [ride] = ridesOf(fallback);
+  const start = ride ? startOf(ride) : outerStops(fallback)[0];
+  const isMuchLater = journeyArrivalMs(fallback) - journeyArrivalMs(journey) >= MUCH_LATER_MS;
   return words.t('saved.wayOut.ifMissed', {
-    time: words.shownTime(ride ? startOf(ride) : outerStops(fallback)[0]),
+    time: isMuchLater ? words.format.moment(shownMoment(start), words.zone(start)) : words.shownTime(start),
     difference: arrivalDifference(fallback, journeyArrivalMs(journey), words),
   });
 }

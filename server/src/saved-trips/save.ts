@@ -1,14 +1,16 @@
 import { LIMITS } from '@perron/domain/limits';
 import type { SaveRequest } from '@perron/domain/saved-trip';
+import { toldBySeeing } from '@perron/domain/trip-news';
 import { expiryMs } from '@perron/domain/watching';
 import { and, eq, gt, isNull, or } from 'drizzle-orm';
 import { withAccount } from '../accounts/users';
+import { pushRecords } from '../alerts/tables';
 import type { Transaction } from '../db/database';
 import type { Context } from '../feature';
 import { Refusal } from '../http/refusal';
 import { refreshJourney } from '../journeys/refresh';
 import type { Snapshot } from '../live/snapshot';
-import { departureDay, occurrence, onItsNextDay } from './occurrence';
+import { departureDay, occurrence, onItsNextDay, zoneOf } from './occurrence';
 import { deleteTrips, findTripsWhere, insertTrip, isDeleted, surplusExpired, updateTrips } from './store';
 import { EVERY_ROUND, hasExpired, savedTrips } from './tables';
 
@@ -84,6 +86,11 @@ export function saveTrip(
     const wasCounted = known && !hasExpired(known, nowMs);
     if (!wasCounted && !hasExpired(trip, nowMs)) await refuseIfFull(tx, userId, nowMs);
     await (known ? updateTrips(tx, [{ ...trip, ref: known.ref }]) : insertTrip(tx, trip));
+    if (!known && request.newsSeen) {
+      const { recordKey, arrivalMs, journey } = before;
+      const told = toldBySeeing(request.journey, trip.thresholdMin, zoneOf(snapshot.plan, journey), nowMs);
+      await tx.insert(pushRecords).values({ userId, recordKey, told, arrivalMs }).onConflictDoNothing();
+    }
     if (hasExpired(trip, nowMs)) await deleteTrips(tx, userId, await surplusExpired(tx, userId, nowMs));
     return { trip, isNew: !known };
   });

@@ -37,7 +37,7 @@ export default {
   },
   signIn: {
     title: 'Sign in',
-    intro: 'No password needed: we send you a six-digit code. If you are new, this makes your account.',
+    intro: 'No password needed: we send you a six-digit code. If you are new, this creates your account.',
     method: 'Send the code by',
     email: {
       method: 'Email',
@@ -72,10 +72,10 @@ export default {
   deletion: {
     open: 'Delete account',
     title: 'Delete your account?',
-    intro: 'This cannot be undone. The server forgets:',
+    intro: 'This cannot be undone. We delete:',
     trips: 'Your saved trips',
     devices: 'Your address and your devices, so all alerts stop',
-    feedback: 'Which feedback came from you',
+    feedback: 'The link between you and your feedback',
     wipe: 'Also wipe this device',
     wipeOff: 'Saved trips, favourites and recent searches stay on this device.',
     wipeOn: 'Saved trips, favourites and recent searches are erased here too.',

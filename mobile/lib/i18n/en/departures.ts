@@ -21,8 +21,8 @@ export default {
     old: 'may be out of date',
   },
   empty: {
-    departures: 'No departures in the next {{hours}} hours',
-    arrivals: 'No arrivals in the next {{hours}} hours',
+    departures: 'No departures in the next {{hours}}\u00A0hours',
+    arrivals: 'No arrivals in the next {{hours}}\u00A0hours',
   },
   wasEmpty: { departures: 'No departures at the last update', arrivals: 'No arrivals at the last update' },
   next: { departures: 'Next departure · {{day}}', arrivals: 'Next arrival · {{day}}' },

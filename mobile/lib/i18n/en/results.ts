@@ -6,7 +6,7 @@ export default {
   later: 'Later',
   noMore: { earlier: 'No earlier journeys', later: 'No later journeys' },
   platform: 'Platform',
-  boardAt: 'Board at {{station}}, {{time}}',
+  boardAt: '{{time}} from {{station}}',
   alternative: 'Alternative, offered because of live changes',
   disruption: 'Disruption on this journey',
   planned_work: 'Planned works on this journey',

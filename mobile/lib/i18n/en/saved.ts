@@ -38,6 +38,8 @@ export default {
   retimed: {
     leaves: 'Timetable changed: {{service}} leaves at {{time}} instead of {{former}}',
     arrives: 'Timetable changed: {{service}} arrives at {{time}} instead of {{former}}',
+    keep: 'Keep the new times',
+    kept: 'These are now your usual times.',
   },
   alerts: {
     label: 'Alerts',

@@ -7,5 +7,5 @@ export default {
   data: 'Netwerk en gegevens',
   validUntil: 'Dienstregeling tot en met {{date}}',
   credit: { timetable: 'Dienstregeling', places: 'Adressen en straten' },
-  noBrowser: 'Geen browser kon {{url}} openen',
+  noBrowser: '{{url}} kan niet worden geopend',
 } satisfies Wording<typeof en>;

@@ -14,7 +14,7 @@ export default {
   cancel: 'Annuleren',
   done: 'Klaar',
   retry: 'Opnieuw',
-  undo: 'Herstel',
+  undo: 'Herstellen',
   refresh: 'Vernieuwen',
   loading: 'Laden',
   yesterday: 'Gisteren',
@@ -39,7 +39,7 @@ export default {
   },
   offline: {
     title: 'Je bent offline',
-    needsConnection: 'Hiervoor is verbinding nodig. Het laadt zodra je weer online bent.',
+    needsConnection: 'Hiervoor heb je internet nodig. We laden het zodra je weer online bent.',
   },
   freshness: {
     updated: 'Bijgewerkt {{time}}',
@@ -56,9 +56,9 @@ export default {
     timeout: 'Dit duurt te lang. Controleer je verbinding en probeer het opnieuw.',
     unreachable: 'Perron is niet bereikbaar. Controleer je verbinding en probeer het opnieuw.',
     busy: 'Het is nu druk bij Perron. Probeer het zo opnieuw.',
-    too_many_requests: 'Dat was veel tegelijk. Wacht even en probeer het opnieuw.',
+    too_many_requests: 'Te veel verzoeken achter elkaar. Wacht even en probeer het opnieuw.',
     not_found: 'Dit staat niet in de huidige dienstregeling.',
-    same_place: 'Van en Naar moeten verschillen',
+    same_place: 'Van en Naar mogen niet hetzelfde zijn',
     date_out_of_range: 'Kies een tijd tussen 24 uur geleden en 90 dagen vooruit',
     unknown_station: 'Een van deze stations staat niet in de huidige dienstregeling. Kies het opnieuw.',
     other: 'Er ging bij ons iets mis. Probeer het opnieuw.',
@@ -69,7 +69,7 @@ export default {
   },
   notFound: {
     title: 'Niet gevonden',
-    heading: 'Deze link leidt nergens heen',
+    heading: 'Deze link werkt niet',
     text: 'Misschien is hij onvolledig of verouderd.',
   },
   planJourney: 'Plan een reis',
@@ -82,6 +82,6 @@ export default {
     found_other: '{{count}} suggesties',
     noMatch: 'Geen station gevonden',
     noMatchText: 'Controleer de spelling of probeer een deel van de naam.',
-    needsConnection: 'Voor de stationslijst is één keer verbinding nodig. Daarna werkt hij offline.',
+    needsConnection: 'Voor de stationslijst heb je één keer internet nodig. Daarna werkt hij offline.',
   },
 } satisfies Wording<typeof en>;

@@ -2,19 +2,19 @@ import type en from '../en/disruptions';
 import type { Wording } from '../wording';
 
 export default {
-  tabs: { current: 'Actueel', planned: 'Gepland werk' },
+  tabs: { current: 'Actueel', planned: 'Gepland' },
   kind: {
     disruption: 'Storing',
     planned_work: 'Werkzaamheden',
     mayNotRun: 'Rijdt mogelijk niet',
     general: 'Algemene melding',
   },
-  sheet: 'Reismeldingen',
+  sheet: 'Reisinformatie',
   filter: 'Alleen mijn bewaarde reizen',
   hiddenNotices_one: '{{count}} algemene melding is verborgen',
   hiddenNotices_other: '{{count}} algemene meldingen zijn verborgen',
   showAll: 'Toon alles',
-  affectsTrip: 'Raakt jouw reis',
+  affectsTrip: 'Geldt voor jouw reis',
   trainsMayNotRun: 'Treinen rijden mogelijk niet',
   cause: 'Oorzaak',
   advice: 'Advies',
@@ -26,19 +26,19 @@ export default {
   stations_one: '{{count}} station',
   stations_other: '{{count}} stations',
   staleFeed: 'Er is nu geen live-informatie. Nieuwe storingen kunnen ontbreken.',
-  offline: 'Zonder verbinding weet Perron niet of er storingen zijn.',
+  offline: 'Zonder internet weet Perron niet of er storingen zijn.',
   clear: {
     current: 'Er zijn nu geen storingen',
     planned: 'Geen werkzaamheden gepland',
-    saved: 'Niets raakt je bewaarde reizen',
+    saved: 'Geen hinder op je bewaarde reizen',
   },
   noTrips: {
     title: 'Nog geen bewaarde reizen',
     text: 'Bewaar een reis, dan zie je hier alleen wat er op die route speelt.',
   },
   elsewhere: {
-    current: { title: 'Er is werk gepland langs je bewaarde reizen', action: 'Toon werkzaamheden' },
-    planned: { title: 'Er is een storing langs je bewaarde reizen', action: 'Toon actueel' },
+    current: { title: 'Er zijn werkzaamheden gepland op je route', action: 'Toon werkzaamheden' },
+    planned: { title: 'Er is een storing op je route', action: 'Toon actueel' },
   },
   unsure: {
     old: {

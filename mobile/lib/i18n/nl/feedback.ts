@@ -16,7 +16,7 @@ export default {
   unreadable: 'Je bericht bevat een teken dat niet kan worden verstuurd. Typ geplakte tekst opnieuw.',
   replyTo: {
     label: 'E-mailadres (optioneel)',
-    hint: 'Alleen gebruikt om je te antwoorden.',
+    hint: 'We gebruiken dit alleen om je te antwoorden.',
     signedIn: 'Laat dit leeg om het antwoord op {{address}} te krijgen.',
   },
   attachVersion: 'Appversie meesturen',
@@ -29,6 +29,6 @@ export default {
   thanks: {
     title: 'Bedankt',
     text: 'We hebben je bericht ontvangen.',
-    answerTo: 'We hebben je bericht ontvangen. Een antwoord gaat naar {{address}}.',
+    answerTo: 'We hebben je bericht ontvangen. Een eventueel antwoord sturen we naar {{address}}.',
   },
 } satisfies Wording<typeof en>;

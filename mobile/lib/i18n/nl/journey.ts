@@ -7,7 +7,7 @@ export default {
   transfers_zero: 'Direct',
   transfers_one: '{{count}} overstap',
   transfers_other: '{{count}} overstappen',
-  onFoot: 'Helemaal lopen',
+  onFoot: 'Volledig te voet',
   leavesIn_zero: 'Vertrekt nu',
   leavesIn_one: 'Over {{count}} min',
   leavesIn_other: 'Over {{count}} min',
@@ -26,11 +26,11 @@ export default {
   walkEstimated: 'Loop ongeveer {{distance}}, {{duration}}',
   estimate: 'Een schatting: de straten zijn hier niet bekend',
   along: 'Via {{streets}}',
-  change: '{{duration}} overstaptijd',
+  change: '{{duration}} overstap',
   changeAt: {
     ok: '{{duration}} overstaptijd op {{station}}',
-    tight: 'Maar {{duration}} overstaptijd op {{station}}',
-    missed: 'Je mist de overstap op {{station}} met {{duration}}',
+    tight: 'Slechts {{duration}} overstaptijd op {{station}}',
+    missed: 'Je komt {{duration}} te laat voor de overstap op {{station}}',
   },
   changeWhy: {
     tight: 'Krap: normaal is {{needed}} nodig',
@@ -40,7 +40,7 @@ export default {
   bike: { yes: 'Fiets mee: ja', no: 'Fiets mee: nee', unknown: 'Fiets mee: onbekend' },
   outlook: {
     cancelled: 'rijdt niet',
-    missed: 'een overstap wordt gemist',
+    missed: 'een overstap is niet haalbaar',
     partly_known: 'geen vertraging bekend',
     unknown: 'geen live-informatie',
     on_time: 'op tijd',

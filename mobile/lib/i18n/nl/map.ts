@@ -2,7 +2,7 @@ import type en from '../en/map';
 import type { Wording } from '../wording';
 
 export default {
-  unavailable: 'De kaart kan nu niet laden',
+  unavailable: 'De kaart kan nu niet worden geladen',
   zoomIn: 'Inzoomen',
   zoomOut: 'Uitzoomen',
   you: 'Jouw locatie',
@@ -13,23 +13,24 @@ export default {
     title: 'In de buurt',
     label: 'Kaart met stations',
     showMe: 'Toon mijn locatie',
-    nearYou: 'Het dichtst bij jou',
+    nearYou: 'Dichtstbijzijnde stations',
     onMap: 'Op deze kaart',
-    locating: 'Je locatie zoeken…',
-    denied: 'Locatie staat uit voor Perron. Sta het toe in je instellingen om stations in de buurt te zien.',
+    locating: 'Locatie bepalen…',
+    denied:
+      'Locatie staat uit voor Perron. Zet locatie aan in je instellingen om stations in de buurt te zien.',
     unavailable: 'Je locatie is nu niet te vinden.',
   },
   pick: {
-    title: 'Kies op de kaart',
+    title: 'Kies op kaart',
     label: 'Kaart om een punt op te kiezen',
-    hint: 'Sleep of tik op de kaart om de speld te zetten.',
-    naming: 'Het adres zoeken…',
+    hint: 'Sleep of tik op de kaart om een punt te kiezen.',
+    naming: 'Adres zoeken…',
     choose: 'Kies dit punt',
   },
   cache: {
-    clear: 'Kaartgeheugen wissen',
+    clear: 'Kaartcache wissen',
     used: '{{used}} MB van {{limit}} MB gebruikt',
-    cleared: 'Kaartgeheugen gewist',
-    notCleared: 'Het kaartgeheugen kon niet worden gewist. Probeer het opnieuw.',
+    cleared: 'Kaartcache gewist',
+    notCleared: 'De kaartcache kon niet worden gewist. Probeer het opnieuw.',
   },
 } satisfies Wording<typeof en>;

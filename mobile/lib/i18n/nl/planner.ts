@@ -3,14 +3,14 @@ import type { Wording } from '../wording';
 import common from './common';
 
 export default {
-  title: 'Waarheen?',
+  title: 'Waar naartoe?',
   from: 'Van',
   to: 'Naar',
   fromPlace: 'Vanaf {{name}}',
-  choose: { from: 'Kies een vertrekpunt', to: 'Kies een bestemming' },
+  choose: { from: 'Kies vertrekpunt', to: 'Kies bestemming' },
   swap: 'Van en Naar omwisselen',
   plan: 'Plannen',
-  offline: 'Voor plannen is verbinding nodig, want het gebruikt actuele tijden.',
+  offline: 'Plannen kan alleen met internet, omdat we actuele tijden gebruiken.',
   faults: {
     from_missing: 'Vul in waar je vertrekt',
     to_missing: 'Vul in waar je heen gaat',
@@ -33,14 +33,14 @@ export default {
   search: {
     placeholder: 'Station, adres of plek',
     addresses: 'Adressen en plekken',
-    addressesOffline: 'Om adressen te zoeken is verbinding nodig.',
+    addressesOffline: 'Adressen zoeken kan alleen met internet.',
     addressesFailed: 'Adressen laden is niet gelukt.',
     noMatch: 'Niets gevonden',
     noMatchText: 'Controleer de spelling of kies de plek op de kaart.',
   },
   location: {
     use: 'Mijn locatie',
-    locating: 'Locatie zoeken…',
+    locating: 'Locatie bepalen…',
     denied: 'Locatie staat uit voor Perron. Je kunt je station ook zoeken.',
     unavailable: 'Je locatie is niet gevonden. Probeer het opnieuw of zoek je station.',
     settings: 'Instellingen openen',
@@ -60,9 +60,9 @@ export default {
     viaStation: 'Via {{name}}',
     removeVia: 'Via-station verwijderen',
     stepFree: 'Drempelvrij',
-    stepFreeDetail: 'Mijdt bekende drempels en rekent normaal {{minutes}} min per overstap',
+    stepFreeDetail: 'Vermijdt bekende obstakels en rekent standaard {{minutes}} min per overstap',
     bike: 'Met de fiets',
-    bikeDetail: 'Mijdt treinen waarin de fiets zeker niet mee mag',
+    bikeDetail: 'Vermijdt treinen waarin de fiets zeker niet mee mag',
     maxTransfers: 'Overstappen',
     any: 'Alle',
     atMost_zero: 'Direct',

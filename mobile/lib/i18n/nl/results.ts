@@ -9,7 +9,7 @@ export default {
   later: 'Later',
   noMore: { earlier: 'Geen eerdere reizen', later: 'Geen latere reizen' },
   platform: 'Spoor',
-  boardAt: 'Instappen op {{station}}, {{time}}',
+  boardAt: '{{time}} vanaf {{station}}',
   alternative: 'Alternatief vanwege de actuele situatie',
   disruption: 'Storing op deze reis',
   planned_work: 'Werkzaamheden op deze reis',

@@ -12,7 +12,7 @@ export default {
   lapsed: 'Je bent uitgelogd. Je reizen staan nog op dit apparaat.',
   empty: {
     title: 'Nog geen reizen bewaard',
-    text: 'Bewaar een reis om de treinen hier te volgen en hem ook zonder verbinding bij de hand te hebben.',
+    text: 'Bewaar een reis om de treinen hier te volgen en hem ook zonder internet bij de hand te hebben.',
   },
   missing: {
     screen: 'Bewaarde reis',
@@ -23,12 +23,12 @@ export default {
   limit: { text: 'Je kunt tot {{limit}} reizen bewaren. Verwijder er eerst een.', action: 'Toon reizen' },
   refused: {
     limit: 'Niet toegevoegd aan je account: daar staan al {{limit}} reizen in',
-    other: 'De server heeft deze reis niet aangenomen. Plan en bewaar hem opnieuw',
+    other: 'De server heeft deze reis niet geaccepteerd. Plan en bewaar hem opnieuw',
   },
   storage: {
     full: 'De opslag van je telefoon is vol. Maak ruimte, anders gaan je laatste wijzigingen verloren als je Perron sluit.',
     damaged: 'Niet alle bewaarde reizen op deze telefoon zijn te lezen. De andere zijn veilig.',
-    drop: 'Verwijder de onleesbare',
+    drop: 'Verwijder onleesbare reizen',
   },
   kept: { device: 'Op dit apparaat', waiting: 'Wacht op synchronisatie' },
   status: {
@@ -36,11 +36,13 @@ export default {
     notRunning: 'Rijdt die dag niet',
     arrived: 'Aangekomen',
     expired: 'Verlopen',
-    onFoot: 'Lopend',
+    onFoot: 'Te voet',
   },
   retimed: {
     leaves: 'Dienstregeling gewijzigd: {{service}} vertrekt om {{time}} in plaats van {{former}}',
     arrives: 'Dienstregeling gewijzigd: {{service}} komt aan om {{time}} in plaats van {{former}}',
+    keep: 'Houd de nieuwe tijden aan',
+    kept: 'Dit zijn nu je vaste tijden.',
   },
   alerts: {
     label: 'Meldingen',
@@ -78,8 +80,8 @@ export default {
     earlier: '{{duration}} eerder',
     sameTime: 'niet later',
     take: 'Bewaar deze reis',
-    takeOnce: 'Bewaar voor alleen deze dag',
-    swapped: 'Je reis gaat nu met de nieuwe treinen.',
+    takeOnce: 'Bewaar alleen voor deze dag',
+    swapped: 'Je reis is aangepast.',
     swappedOnce: 'Bewaard voor deze dag. Op andere dagen houd je je vaste treinen.',
     ifMissed: 'Als je hem mist: {{time}}, {{difference}}',
     last: 'Dit is de laatste verbinding van de dag.',
@@ -88,7 +90,7 @@ export default {
     title: 'Onderweg naar {{name}}',
     in: 'over {{duration}}',
     now: 'nu',
-    leave: 'Ga {{when}} op weg',
+    leave: 'Vertrek {{when}}',
     board: 'Vertrekt {{when}}',
     change: 'Aansluiting vertrekt {{when}}',
     alight: 'Stap {{when}} uit',
@@ -96,6 +98,6 @@ export default {
     arrival: 'Aankomst',
     nextStop: 'Volgende stop: {{name}}',
     instead: 'Neem die van {{time}}',
-    broken: 'Je hebt een andere reis nodig',
+    broken: 'Deze reis is niet meer haalbaar',
   },
 } satisfies Wording<typeof en>;

@@ -10,7 +10,7 @@ export default {
   facilities: 'Voorzieningen',
   shops: 'Winkels',
   noInformation: 'Nog geen informatie',
-  offline: 'Voor voorzieningen en winkels is verbinding nodig. Ze laden zodra je weer online bent.',
+  offline: 'Voor voorzieningen en winkels heb je internet nodig. Ze verschijnen zodra je weer online bent.',
   gone: {
     title: 'Station niet gevonden',
     text: 'Het staat niet in de huidige dienstregeling.',

@@ -32,6 +32,14 @@ test.each([
   expect(durationMin(direct(live))).toBe(minutes);
 });
 
+test('a late start shortens a journey whose connection has no live data', () => {
+  const late = ride('IC 1', alder, '08:00', birch, '08:20', {
+    expectedDep: at('08:05'),
+    expectedArr: at('08:25'),
+  });
+  expect(durationMin(journeyOf([late, ride('S 2', birch, '08:33', harbour, '09:00')]))).toBe(55);
+});
+
 test.each([
   ['07:07', undefined],
   ['08:02', 5],

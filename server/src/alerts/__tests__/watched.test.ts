@@ -4,7 +4,7 @@ import { checkedOnce, pushesSettled, signedInPhone } from '@perron/dev/testing/t
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import { users } from '../../accounts/tables';
 import { waitingPushes } from '../tables';
-import { lines, QUICK, watcher } from './lines';
+import { journeyOn, lines, QUICK, watcher } from './lines';
 
 let server;
 beforeAll(async () => void (server = await startTestServer({ timetable: lines(), settings: QUICK })));
@@ -34,6 +34,18 @@ describe('a push', () => {
       },
     ]);
     expect(await kim.trips()).toMatchObject([{ lastNotifiedDelayMin: 6, checkedAt: expect.any(String) }]);
+  });
+
+  test('leaves out the delay and platform that the traveller saw on taking a replacement', async () => {
+    const movedAndLate = (delayMin) =>
+      runUpdate({ tripId: 'IC1', calls: [{ sequence: 1, delayMin, assignedStopId: 'Alder/6' }] });
+    await happen(movedAndLate(6));
+    const kim = await signedInPhone(server);
+    await kim.save({ ...(await journeyOn(server)), newsSeen: true });
+    await happen(movedAndLate(7));
+    expect(kim.pushes()).toEqual([]);
+    await happen(movedAndLate(11));
+    expect(kim.pushes()).toMatchObject([{ data: { reason: 'delay' } }]);
   });
 
   test('about a cancellation names the next train, on each device in its language', async () => {
