@@ -26,6 +26,7 @@ export async function sendJson(response: Response, answer: unknown): Promise<voi
   // Answers are live or personal, so neither a proxy nor the phone's HTTP cache may keep one.
   response
     .setHeader('Cache-Control', 'no-store')
+    .vary('Accept-Encoding')
     .setHeader('Content-Type', 'application/json; charset=utf-8')
     .end(body);
 }
