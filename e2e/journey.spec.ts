@@ -44,11 +44,21 @@ test('follows a delay, a missed change and a cancellation by itself, and keeps t
 
   await happen(lateAndMoved, '7 minutes late, expected 23:07, platform 15b instead of 14a');
   await expect(page.getByText('Stop cancelled')).toBeVisible();
+  await expect(page.getByText('If you miss it: Tomorrow 23:48')).toBeVisible();
   await app.look('journey-late');
   await happen(delayed('IC215', 12, TEST_DAY), 'is missed by 4 min');
   await happen(cancelled('BUS31', TEST_DAY), 'BUS 31 is cancelled');
   await expect(button(page, 'Find another journey')).toBeVisible();
   await app.look('journey-cancelled');
+});
+
+test('a ride opens the stops of its train, and Back returns to the journey', async ({ app, page }) => {
+  await app.open(RESULTS);
+  await options(page).first().click();
+  await button(page, /^IC 215 to/).click();
+  await expect(page.getByText(/^Yet to leave Alcobendas/)).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Save trip')).toBeVisible();
 });
 
 test('its shared link opens it on a phone that has never run the app, and again after a reload', async ({

@@ -9,8 +9,20 @@ import { useJourneyWords } from '../../lib/journey/journey-words';
 import { endOf, startOf, stopsBetween, type Stop } from '../../lib/journey/stops';
 import { useStations } from '../../lib/stations/use-stations';
 import { size, space } from '../../lib/theme';
+import { openTrip } from '../../lib/trip/trip-link';
 import { DisruptionBanner } from '../disruptions/DisruptionBanner';
-import { FoldButton, Icon, RailLine, RIDE_ICONS, Row, StatusTag, Tag, Text, type Track } from '../ui';
+import {
+  FoldButton,
+  Icon,
+  RailLine,
+  RIDE_ICONS,
+  Row,
+  StatusTag,
+  Tag,
+  Tappable,
+  Text,
+  type Track,
+} from '../ui';
 import { AccessTag } from './AccessTag';
 import { StopRow } from './StopRow';
 
@@ -34,6 +46,10 @@ export function RideLeg({ ride, trips, disruptions, day, needs, above, below }: 
   const [start, end] = [startOf(ride), endOf(ride)];
   const stops = stopsBetween(ride.stops);
   const laterNames = [...new Set(trips.map(words.service))].slice(1);
+  const link =
+    start.stationId !== undefined && ride.timetableChange?.kind !== 'gone'
+      ? { ...ride, stationId: start.stationId, plannedTime: ride.plannedDep }
+      : undefined;
 
   const stationAccess = ({ stationId }: Stop) =>
     needs.includes('stepFree') && (
@@ -49,12 +65,13 @@ export function RideLeg({ ride, trips, disruptions, day, needs, above, below }: 
       </StopRow>
 
       <RailLine above={track} below={track}>
-        <View accessible style={styles.train}>
+        <Tappable disabled={!link} onPress={() => link && openTrip(link)} style={styles.train}>
           <View style={styles.line}>
             <Icon name={RIDE_ICONS[ride.kind]} size="medium" />
             <Text variant="small" style={styles.words}>
               {words.ride(ride)}
             </Text>
+            {link && <Icon name="chevron-right" color="muted" size="medium" />}
           </View>
           {laterNames.length > 0 && (
             <Text variant="small" color="muted">
@@ -68,7 +85,7 @@ export function RideLeg({ ride, trips, disruptions, day, needs, above, below }: 
               ))}
             </Row>
           )}
-        </View>
+        </Tappable>
         <DisruptionBanner compact disruptions={disruptions} />
         <Row gap="md" style={styles.status}>
           <StatusTag delayMin={journeyDelayMin({ legs: [ride] })} cancelled={ride.cancelled} />
@@ -109,9 +126,9 @@ export function RideLeg({ ride, trips, disruptions, day, needs, above, below }: 
 }
 
 const styles = StyleSheet.create({
-  train: { gap: space.sm, paddingVertical: space.xs },
-  status: { alignContent: 'center', minHeight: size.touch, rowGap: 0, paddingTop: space.xs },
+  train: { justifyContent: 'center', gap: space.sm, paddingVertical: space.xs },
+  status: { alignContent: 'center', minHeight: size.touch, rowGap: 0 },
   line: { flexDirection: 'row', gap: space.xs },
-  words: { flex: 1 },
+  words: { flexShrink: 1 },
   underName: { marginTop: -space.xs, marginBottom: space.sm },
 });
