@@ -16,9 +16,10 @@ import { compact, hasDigit, isNumber, runTogether, wholeName, withShortSuffix } 
 /** Longer words are cut to this, and told apart once their places are fetched. */
 export const KEY_LENGTH = 10;
 const WHOLE_NAME_LENGTH = 40;
+const PROMINENT_DOORS = 100;
 
 /** A key's first letter says what it is from. */
-const [NAME, TOWN, DOOR, WHOLE_NAME, CELL] = 'ntdwc';
+const [NAME, TOWN, DOOR, WHOLE_NAME, CELL, PROMINENT] = 'ntdwcp';
 export const WORD_FIELDS = [NAME, TOWN];
 
 const GRIDS = [BLOCKS, new Grid(32), new Grid(8), new Grid(2)];
@@ -59,6 +60,7 @@ export function placeKeys({ name, town, doors, lat, lon }: PlaceRow): string {
   for (const postcode of postcodes) addDoorText(keys, postcode);
   for (const cell of cells) keys.add(cellKey(BLOCKS, cell));
   for (const grid of GRIDS) keys.add(cellKey(grid, grid.cellAt(lat, lon)));
+  if (name === town || doors.length >= PROMINENT_DOORS) keys.add(PROMINENT);
   return [...keys].join(' ');
 }
 
@@ -72,6 +74,8 @@ export const surroundings = (centre?: Point) => [
   ...GRIDS.flatMap((grid) =>
     centre ? any(grid.around(grid.cellAt(centre.lat, centre.lon)).map((cell) => cellKey(grid, cell))) : [],
   ),
+  // Far from all places, a letter or two finds enough here, and need not read a tenth of the country.
+  PROMINENT,
   null,
 ];
 
