@@ -53,6 +53,8 @@ export class Sweep {
   /** By station and number of trains: its departures from this index on have been dealt with. */
   readonly #unboarded: Int32Array;
   #alightingCount = 0;
+  /** A round's alightings within one train of the goal stand first, so that they lower the limits for the rest. */
+  #nearGoalEnd = 0;
   #soonest = NEVER;
 
   constructor(
@@ -112,6 +114,7 @@ export class Sweep {
     this.#alightingCount = 0;
     for (let trains = 1; limits[trains] > -NEVER; trains++) {
       this.#soonest = NEVER;
+      this.#nearGoalEnd = this.#alightingCount;
       if (trains > 1) this.#change(trains, notBefore);
       else for (const event of boardings) this.#ride(event, this.via >= 0, 1);
       roundEnds[trains] = this.#alightingCount;
@@ -135,7 +138,7 @@ export class Sweep {
   }
 
   #ride(event: number, beforeVia: boolean, trains: number): void {
-    const { limits, reached, alightings, barsAlighting, network } = this;
+    const { limits, reached, alightings, barsAlighting, network, via } = this;
     const { place, arrival, flags } = network.events;
     const { seconds: secondsLeft, trains: trainsLeft } = this.bounds;
     const { quickestSeconds } = this.changes;
@@ -145,7 +148,8 @@ export class Sweep {
       event++;
       let state = event;
       let node = place[event];
-      if (beforeVia && (beforeVia = !this.callsAtVia(event))) {
+      if (node === via && this.callsAtVia(event)) beforeVia = false;
+      if (beforeVia) {
         state += place.length;
         node += network.placeCount;
       }
@@ -158,15 +162,24 @@ export class Sweep {
         // Staying aboard saves one of the trains that are still needed from here.
         if (more === 0 || soonest - quickestSeconds >= limits[trains + more - 1]) return;
       } else if ((flags[event] & barsAlighting) === 0) {
-        alightings[this.#alightingCount++] = state;
+        const index = more <= 1 ? this.#nearGoalEnd++ : this.#alightingCount;
+        alightings[this.#alightingCount++] = alightings[index];
+        alightings[index] = state;
         if (more === 0 && !beforeVia) {
           const walkSeconds = this.goalAt(node)?.seconds ?? NEVER;
-          this.#soonest = Math.min(this.#soonest, arrival[event] + walkSeconds);
+          this.#arrive(trains, arrival[event] + walkSeconds);
         }
       }
     } while ((flags[event] & ENDS) === 0);
 
     if (flags[event] & GOES_ON) this.#staySeated(event, beforeVia, trains);
+  }
+
+  /** Lowers the limits for the rest of the round too, but leaves room for the journeys that tie. */
+  #arrive(trains: number, time: number): void {
+    if (time >= this.limits[trains]) return;
+    this.#soonest = time;
+    this.tighten(trains, time + 1);
   }
 
   #staySeated(last: number, beforeVia: boolean, trains: number): void {
@@ -196,13 +209,14 @@ export class Sweep {
         const node = beforeVia ? station + network.placeCount : station;
         const ready = Math.max(notBefore, arrival[alighting] + leastSeconds[link]);
         const slots = node * MOST_TRAINS;
-        let open = unboarded[slots + trains - 1] || first[station + 1];
-        if (time[open - 1] < ready) continue;
+        let open = unboarded[slots + trains - 1];
+        if (open > 0 && time[open - 1] < ready) continue;
 
         const more = Math.max(0, trainsLeft[node] - 1);
         const tooLate = limits[trains + more] - secondsLeft[node] - more * quickestSeconds;
         if (ready >= tooLate) continue;
-        if (time[open - 1] >= tooLate) open = firstFrom(time, first[station], open, tooLate);
+        if (open === 0) open = firstFrom(time, first[station], first[station + 1], tooLate);
+        while (time[open - 1] >= tooLate) open--;
 
         const surelyReady = arrival[alighting] + mostSeconds[link];
         for (let next = open - 1; time[next] >= ready; next--) {

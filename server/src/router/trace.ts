@@ -106,7 +106,16 @@ function withBoardings(sweep: Sweep, alightings: Way[], trains: number): Way[] {
 }
 
 /** By place; all zero between uses. */
-let isWanted = new Uint8Array();
+let isNear = new Uint8Array();
+
+/** Marks the stations of these boardings, and their neighbours. */
+function markNear({ network, changes: { first, to } }: Sweep, boardings: Way[], mark: number): void {
+  if (isNear.length < network.placeCount) isNear = new Uint8Array(network.placeCount);
+  for (const { from } of boardings) {
+    const station = network.events.place[from];
+    for (let link = first[station]; link < first[station + 1]; link++) isNear[to[link]] = mark;
+  }
+}
 
 /** For each alighting from the nth train that leads to one of the boardings, the best way on. */
 function withChanges(sweep: Sweep, boardings: Way[], trains: number, notBefore: number): Way[] {
@@ -116,17 +125,16 @@ function withChanges(sweep: Sweep, boardings: Way[], trains: number, notBefore: 
   const open = boardings.filter(
     ({ from }) => !(flags[from] & sweep.barsBoarding) && departure[from] >= notBefore,
   );
-  if (isWanted.length < network.placeCount) isWanted = new Uint8Array(network.placeCount);
-  for (const { from } of open) isWanted[place[from]] = 1;
+  markNear(sweep, open, 1);
 
   const ways: Way[] = [];
-  for (let index = roundEnds[trains - 1]; index < roundEnds[trains]; index++) {
+  for (let index = roundEnds[trains - 1], end = roundEnds[trains]; index < end; index++) {
     const beforeVia = alightings[index] >= place.length;
     const event = beforeVia ? alightings[index] - place.length : alightings[index];
+    if (!isNear[place[event]]) continue;
     let best: Way | undefined;
     for (let link = changes.first[place[event]]; link < changes.first[place[event] + 1]; link++) {
       const station = changes.to[link];
-      if (!isWanted[station]) continue;
       for (const rest of open) {
         if (place[rest.from] !== station || (beforeVia && rest.needsVia)) continue;
         if (!sweep.allowsChange(event, rest.from, link)) continue;
@@ -139,7 +147,7 @@ function withChanges(sweep: Sweep, boardings: Way[], trains: number, notBefore: 
     }
     if (best) ways.push(best);
   }
-  for (const { from } of open) isWanted[place[from]] = 0;
+  markNear(sweep, open, 0);
   return ways;
 }
 
