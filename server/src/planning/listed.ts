@@ -24,6 +24,13 @@ export const askedSide = ({ mode }: Search): Side => (mode === 'depart' ? 'after
 
 export const otherSide = (side: Side): Side => (side === 'after' ? 'before' : 'after');
 
+const hasSameRides = ({ spans }: Option, { spans: others }: Option) =>
+  spans.length === others.length &&
+  spans.every(({ trip, day, from, to }, index) => {
+    const other = others[index];
+    return trip === other.trip && day === other.day && from === other.from && to === other.to;
+  });
+
 /** An option in a query's list. */
 export class Listed {
   readonly side: Side;
@@ -72,7 +79,9 @@ export class Listed {
       this.expectedDepartureSec === alternative.expectedDepartureSec &&
       this.expectedArrivalSec === alternative.expectedArrivalSec &&
       this.option.changes === alternative.option.changes &&
-      (works(this.journey) || this.journey.id === alternative.journey.id)
+      (hasSameRides(this.option, alternative.option) ||
+        works(this.journey) ||
+        this.journey.id === alternative.journey.id)
     );
   }
 }
