@@ -16,7 +16,7 @@ test('acceptance 1: two stations give options with times, transfers and duration
 
   await expect(options(page).nth(4)).toBeVisible();
   for (const option of await options(page).all())
-    await expect(option).toContainText(/\d\d:\d\d.*\d\d:\d\d.*\d+ min.*\d transfer/);
+    await expect(option).toContainText(/\d\d:\d\d.*\d\d:\d\d.*\d+ min.*\d\stransfer/);
   await expect(options(page).first()).toContainText('+7');
   await app.look('results');
 });
