@@ -4,9 +4,9 @@ import { createRequire } from 'node:module';
 import subsetFont from 'subset-font';
 import { projectPath } from './testing/builds';
 
-const { resolve } = createRequire(import.meta.url);
-const styles = readFileSync(resolve('@mdi/font/css/materialdesignicons.css'), 'utf8');
-const wholeFont = readFileSync(resolve('@mdi/font/fonts/materialdesignicons-webfont.ttf'));
+const require = createRequire(import.meta.url);
+const styles = readFileSync(require.resolve('@mdi/font/css/materialdesignicons.css'), 'utf8');
+const wholeFont = readFileSync(require.resolve('@mdi/font/fonts/materialdesignicons-webfont.ttf'));
 
 const source = ['app', 'components', 'lib']
   .flatMap((folder) =>
