@@ -26,5 +26,5 @@ module.exports = {
     '!**/__tests__/**',
   ],
   coverageReporters: ['text-summary'],
-  coverageThreshold: { global: { statements: 72, branches: 60, functions: 68, lines: 72 } },
+  coverageThreshold: { global: { statements: 85, branches: 77, functions: 81, lines: 86 } },
 };
