@@ -65,3 +65,54 @@ test('years of skipped days do not pile up', async () => {
   });
   expect(phone.trips()[0].skipDates).toEqual(['2027-05-11', '2027-06-01']);
 });
+
+// Phones hold rows like this one. A change of schema that fails this test needs a migration, not another row.
+test('a trip stored in version 1 opens whole', async () => {
+  const from = { type: 'station', label: 'Alder', lat: 52, lon: 5, stationId: 'alder' };
+  const to = { type: 'station', label: 'Harbour', lat: 53, lon: 5, stationId: 'harbour' };
+  const [dep, arr] = ['2027-03-01T07:00:00Z', '2027-03-01T07:40:00Z'];
+  const ride = {
+    kind: 'train',
+    tripId: 't9',
+    serviceDate: '2027-03-01',
+    routeName: 'IC 215',
+    trainType: 'IC',
+    headsign: 'Harbour',
+    fromPlace: from,
+    toPlace: to,
+    plannedDep: dep,
+    plannedArr: arr,
+    platformPlanned: '4',
+    cancelled: false,
+    stops: [],
+  };
+  const row = {
+    id: '3f0c2a9e-6b1d-4c57-9a43-0e8d5b7f1c26',
+    query: { from, to, dateTime: dep, mode: 'depart', options: { bike: true } },
+    journey: {
+      id: 'j1',
+      legs: [ride],
+      plannedDeparture: dep,
+      plannedArrival: arr,
+      transfers: 0,
+      status: 'normal',
+      changes: [],
+      disruptionIds: [],
+      fetchedAt: dep,
+    },
+    notify: true,
+    thresholdMin: 10,
+    repeatDays: [1, 4],
+    skipDates: ['2027-03-04'],
+    pausedUntil: '2027-02-26',
+    createdAt: dep,
+    userId: 'kim',
+    syncState: 'synced',
+    queued: 3,
+    disruptions: [],
+  };
+  const phone = await testPhone(memoryServer());
+  phone.storage.rows.set(keyOf(row.id), JSON.stringify(row));
+  await phone.restart();
+  expect(phone.store.rows()).toEqual([row]);
+});
