@@ -44,3 +44,18 @@ test('disruptions that fail to load never look like an all-clear', async ({ app,
   await button(page, 'Retry').click();
   await expect(heading(page, 'No disruptions right now')).toBeVisible();
 });
+
+test('after a crash on a damaged station list, Retry starts without it', async ({ app, page }) => {
+  await app.open();
+  await page.waitForFunction(() => localStorage.getItem('perron.cache.stations.0'));
+  await page.evaluate(() => {
+    const kept = JSON.parse(localStorage['perron.cache.stations.0']);
+    kept.clientState.queries[0].state.data[0] = null;
+    localStorage['perron.cache.stations.0'] = JSON.stringify(kept);
+  });
+  await app.open();
+  await expect(heading(page, 'Something went wrong')).toBeVisible();
+  await app.look('crash');
+  await button(page, 'Retry').click();
+  await expect(heading(page, 'Where to?')).toBeVisible();
+});

@@ -2,6 +2,7 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import { hideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { dropKeptQueries } from '../../lib/query/kept-queries';
 import { useServices } from '../../lib/services';
 import { Announced, BlankState, Screen } from '../ui';
 import { Themed } from './Themed';
@@ -15,6 +16,9 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
     void hideAsync();
   }, [crashes, error]);
 
+  // A damaged answer on the device would end every start in the same way.
+  const startAfresh = () => dropKeptQueries().then(retry);
+
   return (
     <Themed>
       <Screen tab title="Perron">
@@ -23,7 +27,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
             icon="alert-circle-outline"
             title={t('common.crash.title')}
             text={t('common.crash.text')}
-            action={{ label: t('common.retry'), onPress: retry }}
+            action={{ label: t('common.retry'), onPress: startAfresh }}
           />
         </Announced>
       </Screen>

@@ -10,6 +10,7 @@ const MAX_AGE_MS = 90 * DAY_MS;
 
 /** The station list is large and seldom changes, so it is not written again with every board. */
 const SHELVES = ['stations', 'answers'] as const;
+const keyOf = (shelf: string) => `perron.cache.${shelf}`;
 const shelfOf = (query: Query) => (query.queryHash === '["stations"]' ? 'stations' : 'answers');
 
 /** Query options that keep, across restarts, the `newest` answers whose keys begin with the same word. */
@@ -27,7 +28,7 @@ function isKept(client: QueryClient, query: Query): boolean {
 }
 
 async function keepShelf(queryClient: QueryClient, shelf: (typeof SHELVES)[number]) {
-  const persister = createAsyncStoragePersister({ storage: splitStorage, key: `perron.cache.${shelf}` });
+  const persister = createAsyncStoragePersister({ storage: splitStorage, key: keyOf(shelf) });
   const options = { queryClient, persister, buster: SHAPES };
   const belongs = (query: Query) => shelfOf(query) === shelf && isKept(queryClient, query);
 
@@ -50,3 +51,7 @@ async function keepShelf(queryClient: QueryClient, shelf: (typeof SHELVES)[numbe
 /** Restores the kept answers, and from then on stores each new one. */
 export const keepQueries = (client: QueryClient) =>
   Promise.all(SHELVES.map((shelf) => keepShelf(client, shelf)));
+
+/** Never rejects. */
+export const dropKeptQueries = () =>
+  Promise.allSettled(SHELVES.map((shelf) => splitStorage.removeItem(keyOf(shelf))));
