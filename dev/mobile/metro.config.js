@@ -1,10 +1,8 @@
+const app = require('@perron/mobile/metro.config');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// A module runs when it is first used, so that a start pays only for its first screen.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
-});
+config.transformer.getTransformOptions = app.transformer.getTransformOptions;
 
 module.exports = config;
