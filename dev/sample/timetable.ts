@@ -1,13 +1,11 @@
 import { localDay, shiftDay, type Moment } from '@perron/domain/time';
+import { NO, YES } from '@perron/server/timetable/timetable';
 import { GtfsFeed } from '../feeds/gtfs-feed';
 import { SAMPLE_LINES } from './lines';
 import { SAMPLE_STATIONS, sampleStation } from './stations';
 import { SAMPLE_TRIPS } from './trips';
 
 export const SAMPLE_ZONE = 'Europe/Amsterdam';
-
-const YES = 1;
-const NO = 2;
 
 /** What is left out is unknown, as it is in most real feeds. */
 const AMENITIES = {

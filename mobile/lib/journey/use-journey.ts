@@ -6,9 +6,8 @@ import type { Api } from '../api/client';
 import { useApi } from '../api/use-api';
 import type { Params } from '../planner/query-params';
 import { keptOnDevice } from '../query/kept-queries';
+import { REFRESH_MS } from '../query/use-live-query';
 import { journeyKey, type OpenJourney } from './open-journey';
-
-const REFRESH_MS = 30_000;
 
 async function refresh(api: Api, known: OpenJourney): Promise<OpenJourney> {
   const body = { journeys: [known.journey] };

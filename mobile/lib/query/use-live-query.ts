@@ -8,7 +8,7 @@ import { useNow } from '../use-now';
 import { keptOnDevice } from './kept-queries';
 import { useOnline } from './online';
 
-const REFRESH_MS = 30_000;
+export const REFRESH_MS = 30_000;
 
 interface LiveAnswer {
   updatedAt: string;
