@@ -10,7 +10,7 @@ import type { Walking } from '../walking/walking';
 import { judge, observe, type Check, type Verdict } from './check';
 import { composePushes } from './compose';
 import { journeysOf, type DueTrip } from './due-trips';
-import { inTurns } from './in-turns';
+import { forEachTrip } from './for-each-trip';
 import { recordIdOf, recordsOf } from './push-records';
 import { recordVerdicts } from './record-verdicts';
 
@@ -27,7 +27,7 @@ async function judgeAll({ db, log }: Context, check: Check, trips: DueTrip[]): P
   );
 
   const verdicts: Verdict[] = [];
-  await inTurns(companies.values(), log, (company) => {
+  await forEachTrip(companies.values(), log, (company) => {
     const journey = saved.get(company[0].ref)?.journey;
     if (!journey) return;
     const observation = observe(check, outlineOf(journey));
@@ -46,7 +46,7 @@ const moveToNextDay = ({ db, log }: Context, { snapshot, nowMs }: Check, refs: n
       skipLocked: true,
     });
     const moved: StoredTrip[] = [];
-    await inTurns(trips, log, (trip) => {
+    await forEachTrip(trips, log, (trip) => {
       const next = onItsNextDay(snapshot, trip, nowMs);
       // Due now, this round still comes to it: after downtime its new day may be today.
       if (next.day !== trip.day) moved.push({ ...next, dueAtMs: nowMs });

@@ -6,12 +6,12 @@ import { sessions } from '../accounts/tables';
 import { isAmong } from '../db/bulk';
 import type { Context } from '../feature';
 import { groupBy } from '../gtfs/columns';
-import { remembered } from '../live/remembered';
+import { remembered } from '../remembered';
 import type { Walking } from '../walking/walking';
 import type { Check, Verdict } from './check';
 import type { Outgoing } from './delivery';
 import { journeysOf } from './due-trips';
-import { inTurns } from './in-turns';
+import { forEachTrip } from './for-each-trip';
 import { pushText } from './push-text';
 import { findWayOn, needsWayOn } from './way-on';
 
@@ -32,7 +32,7 @@ async function waysOn(context: Context, walking: Walking, check: Check, verdicts
   const searches = new Map<string, Promise<Journey | undefined>>();
   const found = new Map<number, Journey | undefined>();
   // Without a way on, the news itself still goes out.
-  await inTurns(trips, context.log, async ({ ref, outlineKey }) => {
+  await forEachTrip(trips, context.log, async ({ ref, outlineKey }) => {
     const planned = saved.get(ref);
     if (!planned) return;
     const { from, to, options } = planned.query;
@@ -56,7 +56,7 @@ export async function composePushes(context: Context, walking: Walking, check: C
   const ways = await waysOn(context, walking, check, heard);
 
   const texts = new Map<string, ReturnType<typeof pushText>>();
-  await inTurns(heard, context.log, ({ trip: { ref, day, userId, outlineKey }, sighting, news }) => {
+  await forEachTrip(heard, context.log, ({ trip: { ref, day, userId, outlineKey }, sighting, news }) => {
     const wayOn = ways.get(ref);
     const story = JSON.stringify([outlineKey, news, wayOn?.id, wayOn?.plannedArrival]);
     const addressed = (devices.get(userId) ?? []).map(({ id: sessionId, platform, language }) => {

@@ -1,9 +1,8 @@
-import { remembered } from '../live/remembered';
 import { extrasOf } from '../live/extras';
 import { runKey, type LiveRun, type Run, type Snapshot } from '../live/snapshot';
+import { derived, remembered } from '../remembered';
 import { dayOrigin, runsOn, serviceDaysOverlapping } from '../timetable/calendar';
 import { callsAt } from '../timetable/lookup';
-import { derived } from '../timetable/per-plan';
 import type { Timetable } from '../timetable/timetable';
 
 export type BoardEvent = 'arrival' | 'departure';

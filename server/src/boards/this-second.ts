@@ -1,7 +1,6 @@
 import { writeOnce } from '../http/send-json';
-import { remembered } from '../live/remembered';
 import type { Snapshot } from '../live/snapshot';
-import { derived } from '../timetable/per-plan';
+import { derived, remembered } from '../remembered';
 
 /** Everyone at a station asks for the same board, so it is made at most once a second. */
 export function boardsOfThisSecond<Board extends object>(

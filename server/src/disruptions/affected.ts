@@ -2,10 +2,9 @@ import type { Disruption } from '@perron/domain/disruption';
 import type { Journey, Ride } from '@perron/domain/journey';
 import { arrivalMs, departureMs, stationIdsOfRide } from '@perron/domain/journey-state';
 import { toMs } from '@perron/domain/time';
-import { remembered } from '../live/remembered';
 import type { Snapshot, Train } from '../live/snapshot';
+import { derived, remembered } from '../remembered';
 import { dayOf } from '../timetable/calendar';
-import { derived } from '../timetable/per-plan';
 import { describeNotice, isShown, noticesOf, overlaps, type Notice } from './notices';
 import { fitsTrain, type Target } from './targets';
 

@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Disruption } from '@perron/domain/disruption';
 import { toMs } from '@perron/domain/time';
-import { remembered } from '../live/remembered';
 import type { FeedAlert } from '../live/feed-alert';
 import type { Snapshot } from '../live/snapshot';
+import { remembered } from '../remembered';
 import { describeNotice, isShown, noticesOf } from './notices';
 import { inLanguage } from './wording';
 

@@ -1,5 +1,4 @@
 import { parseDate } from '../gtfs/values';
-import { remembered } from '../live/remembered';
 import { extrasOf } from '../live/extras';
 import type { Selector } from '../live/feed-alert';
 import { describedTrips, headsThatWay } from '../live/match-run';
@@ -7,8 +6,8 @@ import type { TripDescriptor } from '../live/message';
 import { plannedCalls, trainOf } from '../live/planned-run';
 import { findRoute, tripsOfRoute } from '../live/route-trips';
 import type { RunCalls, Snapshot, Train } from '../live/snapshot';
+import { derived, remembered } from '../remembered';
 import { findStation, findStop } from '../timetable/lookup';
-import { derived } from '../timetable/per-plan';
 import type { Route, Timetable } from '../timetable/timetable';
 
 interface NamedTrain {

@@ -1,7 +1,7 @@
 import type { Journey, Ride } from '@perron/domain/journey';
 import { findRun } from '../live/find-run';
 import type { Snapshot } from '../live/snapshot';
-import { derived } from '../timetable/per-plan';
+import { derived } from '../remembered';
 import { refreshJourney } from './refresh';
 
 /** The journey with the times that were last expected, also by a source that has since gone stale. */

@@ -1,6 +1,6 @@
 import type { RunLabel } from '@perron/domain/trip';
+import { derived } from '../remembered';
 import { dayOf } from '../timetable/calendar';
-import { derived } from '../timetable/per-plan';
 import type { ExtraTrain, LiveRun, Overlay } from './snapshot';
 
 type ExtraRun = LiveRun & { extra: ExtraTrain };

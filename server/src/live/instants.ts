@@ -1,5 +1,5 @@
 import { toInstant } from '@perron/domain/time';
-import { rememberingUpTo } from '../timetable/per-plan';
+import { rememberingUpTo } from '../remembered';
 
 const MOST_KEPT = 50_000;
 

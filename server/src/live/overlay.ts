@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
+import { remembered } from '../remembered';
 import type { Timetable } from '../timetable/timetable';
-import { remembered } from './remembered';
 import { runKey, SKIPPED, type LiveRun, type Overlay, type Snapshot } from './snapshot';
 import { carryDelaysThrough } from './through-delays';
 

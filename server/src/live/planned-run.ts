@@ -1,7 +1,6 @@
+import { derived, remembered } from '../remembered';
 import { kindOf, routeNameOf, startTimeOf, trainTypeOf } from '../timetable/labels';
-import { derived } from '../timetable/per-plan';
 import type { Timetable } from '../timetable/timetable';
-import { remembered } from './remembered';
 import type { ExtraTrain, LiveRun, Run, RunCalls, Train } from './snapshot';
 
 /** Views of the plan's columns, which must not be written to. */

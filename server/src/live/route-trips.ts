@@ -1,5 +1,5 @@
 import { holdsId } from '../gtfs/id-digests';
-import { derived } from '../timetable/per-plan';
+import { derived } from '../remembered';
 import type { Timetable } from '../timetable/timetable';
 import type { TripDescriptor } from './message';
 

@@ -1,8 +1,9 @@
-import { derived, perPlan } from '../timetable/per-plan';
 import type { Overlay, Snapshot } from '../live/snapshot';
+import { derived } from '../remembered';
 import type { End } from '../router/lower-bounds';
 import type { Period } from '../router/network';
 import { dayOrigin } from '../timetable/calendar';
+import { perPlan } from '../timetable/per-plan';
 import type { Timetable } from '../timetable/timetable';
 
 /** By station: for each call that is off its plan, the first and the last of its times, one after the other. */

@@ -1,6 +1,6 @@
 import type { SearchOptions } from '@perron/domain/journey-query';
 import { LRUCache } from 'lru-cache';
-import { remembered } from '../live/remembered';
+import { remembered } from '../remembered';
 import { DAY_SECONDS } from '../timetable/calendar';
 import { changeSeconds, changeSecondsRange, neighboursOf } from '../timetable/changes';
 import { perPlan } from '../timetable/per-plan';

@@ -1,7 +1,7 @@
 import { groupBy } from '../gtfs/columns';
 import type { LiveRun, Overlay } from '../live/snapshot';
+import { derived } from '../remembered';
 import { dayOrigin } from '../timetable/calendar';
-import { derived } from '../timetable/per-plan';
 import type { Period, Schedule } from './network';
 
 const keepsToPlan = ({ state, extra, stop, flags, arrival, departure, planned }: LiveRun) =>

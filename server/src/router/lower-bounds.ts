@@ -1,8 +1,7 @@
 import { LIMITS } from '@perron/domain/limits';
 import FlatQueue from 'flatqueue';
 import { LRUCache } from 'lru-cache';
-import { remembered } from '../live/remembered';
-import { derived } from '../timetable/per-plan';
+import { derived, remembered } from '../remembered';
 import type { ChangeTable } from './change-table';
 import { ENDS, NEVER, NO_ALIGHTING, type Network } from './network';
 

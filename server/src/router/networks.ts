@@ -1,7 +1,7 @@
-import { remembered } from '../live/remembered';
 import type { Overlay } from '../live/snapshot';
+import { derived, remembered } from '../remembered';
 import { DAY_SECONDS } from '../timetable/calendar';
-import { derived, perPlan } from '../timetable/per-plan';
+import { perPlan } from '../timetable/per-plan';
 import { plannedNetwork, withLiveData } from './build/build-network';
 import { isLiveDuring } from './changed-runs';
 import type { Frame, Network, Schedule } from './network';

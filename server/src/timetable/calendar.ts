@@ -1,7 +1,8 @@
 import { DAY_MS, localMoment, toInstant } from '@perron/domain/time';
 import { covers, serviceRunsOn, type Period } from '../gtfs/services';
 import { DAY_SECONDS } from '../gtfs/values';
-import { perPlan, rememberingUpTo } from './per-plan';
+import { rememberingUpTo } from '../remembered';
+import { perPlan } from './per-plan';
 import type { Timetable } from './timetable';
 
 export { DAY_SECONDS };

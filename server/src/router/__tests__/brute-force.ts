@@ -1,6 +1,6 @@
-import { remembered } from '../../live/remembered';
 import { plannedRun } from '../../live/planned-run';
 import { runKey } from '../../live/snapshot';
+import { remembered } from '../../remembered';
 import { dayOrigin, runsOn } from '../../timetable/calendar';
 import { changeSeconds } from '../../timetable/changes';
 import { onwardRuns } from '../../timetable/through-runs';

@@ -1,6 +1,6 @@
 import { rowsOf, type Grouping } from '../../gtfs/columns';
+import { inTurns } from '../../in-turns';
 import { COMES_THROUGH, GOES_ON, type Corridors, type Events, type Network } from '../network';
-import { inTurns } from './in-turns';
 import type { Lines, Timed } from './lines';
 
 const isJoin = ({ flags }: Events, event: number) => (flags[event] & (GOES_ON | COMES_THROUGH)) !== 0;

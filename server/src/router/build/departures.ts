@@ -1,6 +1,6 @@
 import type { Grouping } from '../../gtfs/columns';
-import { NEVER, type Departures, type Events, type Network } from '../network';
-import { inTurns } from './in-turns';
+import { inTurns } from '../../in-turns';
+import { NEVER, type Departures, type Events, type Frame, type Network } from '../network';
 
 /** Turns counts into running totals, in place, and gives the last. */
 function accumulate(counts: Int32Array): number {
@@ -10,26 +10,34 @@ function accumulate(counts: Int32Array): number {
 }
 
 /**
- * Two counting sorts, by second and then by place: several times as quick as sorting each place's list. No search
- * boards outside the frame, so the events there need no order among themselves.
+ * The events from `firstEvent` on, by departure. It is a counting sort, which keeps those of one second in order.
+ * No search boards outside the frame, so the events there need no order among themselves.
  */
-async function sortAdded(base: Network, { place, departure }: Events): Promise<Grouping> {
-  const firstAdded = base.events.place.length;
-  const afterFrame = base.untilSec - base.fromSec + 2;
+export async function byDeparture(frame: Frame, { departure }: Events, firstEvent = 0): Promise<Int32Array> {
+  const afterFrame = frame.untilSec - frame.fromSec + 2;
   const secondOf = (event: number) => Math.min(afterFrame, Math.max(0, departure[event] + 1));
 
   const nextBySecond = new Int32Array(afterFrame + 2);
-  const first = new Int32Array(base.placeCount + 1);
-  await inTurns(firstAdded, place.length, (from, until) => {
-    for (let event = from; event < until; event++) {
-      nextBySecond[secondOf(event) + 1]++;
-      first[place[event] + 1]++;
-    }
+  await inTurns(firstEvent, departure.length, (from, until) => {
+    for (let event = from; event < until; event++) nextBySecond[secondOf(event) + 1]++;
   });
 
-  const byTime = new Int32Array(accumulate(nextBySecond));
+  const sorted = new Int32Array(accumulate(nextBySecond));
+  await inTurns(firstEvent, departure.length, (from, until) => {
+    for (let event = from; event < until; event++) sorted[nextBySecond[secondOf(event)]++] = event;
+  });
+  return sorted;
+}
+
+/** Two counting sorts, by second and then by place: several times as quick as sorting each place's list. */
+async function sortAdded(base: Network, events: Events): Promise<Grouping> {
+  const { place } = events;
+  const firstAdded = base.events.place.length;
+  const byTime = await byDeparture(base, events, firstAdded);
+
+  const first = new Int32Array(base.placeCount + 1);
   await inTurns(firstAdded, place.length, (from, until) => {
-    for (let event = from; event < until; event++) byTime[nextBySecond[secondOf(event)]++] = event;
+    for (let event = from; event < until; event++) first[place[event] + 1]++;
   });
 
   const rows = new Int32Array(accumulate(first));

@@ -1,3 +1,4 @@
+import { inTurns, takeTurn } from '../../in-turns';
 import { findStation, plannedStop } from '../../timetable/lookup';
 import { ALIGHTS, BOARDS, NO } from '../../timetable/timetable';
 import {
@@ -12,7 +13,6 @@ import {
   type Network,
   type Schedule,
 } from '../network';
-import { inTurns, takeTurn } from './in-turns';
 import type { TimedRun } from './runs-within';
 
 /** A run's ends are kept even where nobody gets on or off, since it may go on as another run there. */

@@ -1,6 +1,6 @@
 import { groupRows, type Grouping } from '../../gtfs/columns';
-import { remembered } from '../../live/remembered';
-import { inTurns } from './in-turns';
+import { inTurns } from '../../in-turns';
+import { remembered } from '../../remembered';
 import { COMES_THROUGH, NEVER, type Network } from '../network';
 
 export type Timed = Pick<Network, 'runs' | 'events' | 'seats'>;

@@ -1,12 +1,12 @@
 import { LRUCache } from 'lru-cache';
-import { remembered } from '../../live/remembered';
+import { inTurns } from '../../in-turns';
 import type { Run, RunCalls } from '../../live/snapshot';
+import { remembered } from '../../remembered';
 import { dayOrigin, runsOn, serviceDaysOverlapping } from '../../timetable/calendar';
 import { perPlan } from '../../timetable/per-plan';
 import type { Timetable } from '../../timetable/timetable';
 import { changedRuns } from '../changed-runs';
 import type { Period, Schedule } from '../network';
-import { inTurns } from './in-turns';
 
 /** A run whose calls stand in `calls`, the plan's or its own, from `firstCall` to `lastCall`. */
 export interface TimedRun extends Run {

@@ -1,6 +1,6 @@
+import { inTurns } from '../../in-turns';
 import { formerRuns, onwardRuns } from '../../timetable/through-runs';
 import { COMES_THROUGH, findRun, GOES_ON, type Network } from '../network';
-import { inTurns } from './in-turns';
 
 /** The base's joins, and those of the added runs with each other and with the base's runs. */
 export async function extendSeats(base: Network, { runs, events }: Pick<Network, 'runs' | 'events'>) {

@@ -6,7 +6,7 @@ const BATCH = 512;
 /** Shared by all calls, since many short ones in a row would hold requests as long as one long one. */
 let turnEndsMs = 0;
 
-/** Lets waiting requests in, if building has had its turn. */
+/** Lets waiting requests in, if long work has had its turn. */
 export async function takeTurn(): Promise<void> {
   if (performance.now() <= turnEndsMs) return;
   await nextTurn();
