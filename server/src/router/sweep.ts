@@ -1,4 +1,5 @@
 import type { SearchOptions } from '@perron/domain/journey-query';
+import type { Timeline } from './build/timeline';
 import { changeTable, secondsBetween, type ChangeTable } from './change-table';
 import { lowerBounds, MOST_TRAINS, type End, type LowerBounds } from './lower-bounds';
 import {
@@ -16,6 +17,9 @@ import {
   TRAIN_HAS_STEPS,
   type Network,
 } from './network';
+import { Outlook } from './outlook';
+import { Stacks } from './stacks';
+import { readyTimeline } from './timelines';
 
 /** The traveller's options, with `via` as a station's index. */
 export type Wishes = Omit<SearchOptions, 'via'> & { viaStation?: number };
@@ -24,12 +28,15 @@ export type Wishes = Omit<SearchOptions, 'via'> & { viaStation?: number };
 export type Running = 'planned' | 'expected';
 
 /** A search runs from start to end without a pause, so all of them can share these. */
-const buffers = { reached: new Uint8Array(), alightings: new Int32Array(), unboarded: new Int32Array() };
+const buffers = { reached: new Uint8Array(), unboarded: new Int32Array() };
+const alightings = new Stacks(MOST_TRAINS + 1);
+/** By round: the states from which a change has yet to be tried. */
+const pending = new Stacks(MOST_TRAINS + 1);
 
 /**
  * The search. Each call of `explore` sets out on some departures, earlier than those of the call before, and
- * follows them a round at a time: one train, then two, and so on. What a later departure has reached with as
- * few trains cannot be worth reaching again, so each call touches only what is new.
+ * follows them a round at a time: round n tries the changes that may lead to a journey of n trains. What a later
+ * departure has reached with as few trains cannot be worth reaching again, so each call touches only what is new.
  *
  * A state is an event, plus the number of events while the via station is still ahead.
  */
@@ -46,15 +53,16 @@ export class Sweep {
   readonly limits: number[];
   /** By state: the fewest trains with which the traveller has arrived there. */
   readonly reached: Uint8Array;
-  /** Where the last `explore` could get off its nth train: from `roundEnds[n - 1]` up to `roundEnds[n]`. */
-  readonly alightings: Int32Array;
-  readonly roundEnds = [0];
+  /** By number of trains: the states at which the last `explore` could get off. */
+  readonly alightings = alightings;
 
   /** By station and number of trains: its departures from this index on have been dealt with. */
   readonly #unboarded: Int32Array;
-  #alightingCount = 0;
-  /** A round's alightings within one train of the goal stand first, so that they lower the limits for the rest. */
-  #nearGoalEnd = 0;
+  readonly #timeline: Timeline | undefined;
+  #outlook: Outlook | undefined;
+  #changesTried = 0;
+  #notBefore = 0;
+  #round = 0;
   #soonest = NEVER;
 
   constructor(
@@ -68,10 +76,8 @@ export class Sweep {
     this.changes = changeTable(network, wishes);
     this.bounds = lowerBounds(network, this.changes, goals, viaStation);
     this.via = viaStation ?? -1;
-    this.barsTrain =
-      (running === 'planned' ? AS_EXPECTED : AS_PLANNED) |
-      (stepFree ? TRAIN_HAS_STEPS : 0) |
-      (bike ? NO_BIKES : 0);
+    const hidden = running === 'planned' ? AS_EXPECTED : AS_PLANNED;
+    this.barsTrain = hidden | (stepFree ? TRAIN_HAS_STEPS : 0) | (bike ? NO_BIKES : 0);
     const barred = this.barsTrain | (stepFree ? STOP_HAS_STEPS : 0);
     this.barsBoarding = NO_BOARDING | ENDS | barred;
     this.barsAlighting = NO_ALIGHTING | barred;
@@ -84,14 +90,11 @@ export class Sweep {
     const layers = viaStation === undefined ? 1 : 2;
     const states = layers * network.events.place.length;
     const slots = layers * network.placeCount * MOST_TRAINS;
-    if (buffers.reached.length < states) {
-      buffers.reached = new Uint8Array(states);
-      buffers.alightings = new Int32Array(states);
-    }
+    if (buffers.reached.length < states) buffers.reached = new Uint8Array(states);
     if (buffers.unboarded.length < slots) buffers.unboarded = new Int32Array(slots);
     this.reached = buffers.reached.fill(MOST_TRAINS + 1, 0, states);
-    this.alightings = buffers.alightings;
     this.#unboarded = buffers.unboarded.fill(0, 0, slots);
+    this.#timeline = viaStation === undefined ? undefined : readyTimeline(network, hidden, wishes);
   }
 
   /** Journeys of this many trains or more must now arrive before `time`. */
@@ -109,20 +112,25 @@ export class Sweep {
    * first. No later train is boarded before `notBefore`.
    */
   explore(boardings: number[], notBefore = 0) {
-    const { limits, roundEnds } = this;
+    const { limits } = this;
     const arrivals: { trains: number; time: number }[] = [];
-    this.#alightingCount = 0;
+    alightings.clear();
+    pending.clear();
+    this.#notBefore = notBefore;
+    if (this.#timeline && limits[2] > -NEVER) this.#outlook ??= new Outlook(this, this.#timeline);
+
     for (let trains = 1; limits[trains] > -NEVER; trains++) {
+      this.#outlook?.extendTo(boardings, this.#changesTried);
       this.#soonest = NEVER;
-      this.#nearGoalEnd = this.#alightingCount;
-      if (trains > 1) this.#change(trains, notBefore);
-      else for (const event of boardings) this.#ride(event, this.via >= 0, 1);
-      roundEnds[trains] = this.#alightingCount;
+      this.#round = trains;
+      if (trains === 1) for (const event of boardings) this.#ride(event, this.via >= 0, 1);
+      if (this.#outlook) this.#changeByOutlook(this.#outlook, trains);
+      if (pending.sizes[trains] > 0) this.#change(trains);
       if (this.#soonest < limits[trains]) {
         arrivals.push({ trains, time: this.#soonest });
         this.tighten(trains, this.#soonest);
       }
-      if (roundEnds[trains] === roundEnds[trains - 1]) break;
+      if (trains >= pending.highest) break;
     }
     return arrivals;
   }
@@ -138,10 +146,11 @@ export class Sweep {
   }
 
   #ride(event: number, beforeVia: boolean, trains: number): void {
-    const { limits, reached, alightings, barsAlighting, network, via } = this;
+    const { limits, reached, barsAlighting, network, via } = this;
     const { place, arrival, flags } = network.events;
     const { seconds: secondsLeft, trains: trainsLeft } = this.bounds;
     const { quickestSeconds } = this.changes;
+    const outlook = this.#outlook;
     if (beforeVia && this.callsAtVia(event)) beforeVia = false;
 
     do {
@@ -157,14 +166,16 @@ export class Sweep {
       reached[state] = trains;
 
       const more = trainsLeft[node];
+      if (outlook && (trains > 1 || more > 1) && !outlook.isWorthRiding(event - 1, beforeVia, trains)) return;
       const soonest = arrival[event] + secondsLeft[node] + more * quickestSeconds;
       if (soonest >= limits[trains + more]) {
         // Staying aboard saves one of the trains that are still needed from here.
         if (more === 0 || soonest - quickestSeconds >= limits[trains + more - 1]) return;
       } else if ((flags[event] & barsAlighting) === 0) {
-        const index = more <= 1 ? this.#nearGoalEnd++ : this.#alightingCount;
-        alightings[this.#alightingCount++] = alightings[index];
-        alightings[index] = state;
+        let round = Math.max(this.#round, trains + Math.max(1, more));
+        if (outlook) round = outlook.roundToChange(event, beforeVia, trains + 1, round);
+        if (round <= MOST_TRAINS) pending.push(round, state);
+        if (round <= MOST_TRAINS || more === 0) alightings.push(trains, state);
         if (more === 0 && !beforeVia) {
           const walkSeconds = this.goalAt(node)?.seconds ?? NEVER;
           this.#arrive(trains, arrival[event] + walkSeconds);
@@ -189,19 +200,23 @@ export class Sweep {
     }
   }
 
-  /** Boards every departure that the last round's alightings newly bring within reach. */
-  #change(trains: number, notBefore: number): void {
-    const { limits, reached, alightings, barsBoarding, network } = this;
+  /** Boards every departure that this round's alightings newly bring within reach. */
+  #change(round: number): void {
+    const { limits, reached, barsBoarding, network } = this;
     const { first: firstLink, to: linked, leastSeconds, mostSeconds, quickestSeconds } = this.changes;
     const { place, arrival, flags } = network.events;
     const { first, time, event: departing } = network.departures;
     const { seconds: secondsLeft, trains: trainsLeft } = this.bounds;
     const unboarded = this.#unboarded;
+    const notBefore = this.#notBefore;
 
-    for (let index = this.roundEnds[trains - 2], end = this.roundEnds[trains - 1]; index < end; index++) {
-      const beforeVia = alightings[index] >= place.length;
+    while (pending.sizes[round] > 0) {
+      const state = pending.pop(round);
+      const trains = reached[state] + 1;
+      const beforeVia = state >= place.length;
       const stateShift = beforeVia ? place.length : 0;
-      const alighting = alightings[index] - stateShift;
+      const alighting = state - stateShift;
+      this.#changesTried++;
       const here = place[alighting];
 
       for (let link = firstLink[here]; link < firstLink[here + 1]; link++) {
@@ -233,6 +248,34 @@ export class Sweep {
           unboarded[slot] = open;
         }
       }
+    }
+  }
+
+  /** Lets the outlook pick the departures, up to the first state that it cannot judge. */
+  #changeByOutlook(outlook: Outlook, round: number): void {
+    const eventCount = this.network.events.place.length;
+    for (let nextRound = NEVER; pending.sizes[round] > 0 && nextRound > round;) {
+      const state = pending.pop(round);
+      const beforeVia = state >= eventCount;
+      nextRound = outlook.change(
+        beforeVia ? state - eventCount : state,
+        beforeVia,
+        this.reached[state] + 1,
+        round,
+      );
+      if (nextRound < NEVER) pending.push(nextRound, state);
+    }
+  }
+
+  /** Takes this departure as the nth train, if the change can be made. */
+  tryChange(alighting: number, boarding: number, beforeVia: boolean, trains: number): void {
+    const { place, departure, flags } = this.network.events;
+    const { first, to } = this.changes;
+    if (this.reached[boarding + 1 + (beforeVia ? place.length : 0)] <= trains) return;
+    if (flags[boarding] & this.barsBoarding || departure[boarding] < this.#notBefore) return;
+    for (let link = first[place[alighting]]; link < first[place[alighting] + 1]; link++) {
+      if (to[link] === place[boarding] && this.allowsChange(alighting, boarding, link))
+        this.#ride(boarding, beforeVia, trains);
     }
   }
 

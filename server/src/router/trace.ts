@@ -105,38 +105,47 @@ function withBoardings(sweep: Sweep, alightings: Way[], trains: number): Way[] {
   return boardings;
 }
 
-/** By place; all zero between uses. */
-let isNear = new Uint8Array();
+/** By place, and all zero between uses. A station's boardings are chained, each known by its index plus one. */
+const marks = { isNear: new Uint8Array(), lastBoarding: new Int32Array() };
 
-/** Marks the stations of these boardings, and their neighbours. */
-function markNear({ network, changes: { first, to } }: Sweep, boardings: Way[], mark: number): void {
-  if (isNear.length < network.placeCount) isNear = new Uint8Array(network.placeCount);
-  for (const { from } of boardings) {
-    const station = network.events.place[from];
-    for (let link = first[station]; link < first[station + 1]; link++) isNear[to[link]] = mark;
+/** Marks the stations of these boardings and their neighbours, and gives the boarding before each in its chain. */
+function mark({ network, changes: { first, to } }: Sweep, boardings: Way[], isOn: 0 | 1): number[] {
+  if (marks.isNear.length < network.placeCount) {
+    marks.isNear = new Uint8Array(network.placeCount);
+    marks.lastBoarding = new Int32Array(network.placeCount);
   }
+  const { isNear, lastBoarding } = marks;
+  return boardings.map(({ from }, index) => {
+    const station = network.events.place[from];
+    for (let link = first[station]; link < first[station + 1]; link++) isNear[to[link]] = isOn;
+    const before = lastBoarding[station];
+    lastBoarding[station] = isOn * (index + 1);
+    return before;
+  });
 }
 
 /** For each alighting from the nth train that leads to one of the boardings, the best way on. */
 function withChanges(sweep: Sweep, boardings: Way[], trains: number, notBefore: number): Way[] {
-  const { network, changes, alightings, roundEnds } = sweep;
+  const { network, changes, alightings } = sweep;
   const { place, arrival, departure, flags } = network.events;
   const { stations } = network.plan;
   const open = boardings.filter(
     ({ from }) => !(flags[from] & sweep.barsBoarding) && departure[from] >= notBefore,
   );
-  markNear(sweep, open, 1);
+  const before = mark(sweep, open, 1);
+  const { isNear, lastBoarding } = marks;
 
   const ways: Way[] = [];
-  for (let index = roundEnds[trains - 1], end = roundEnds[trains]; index < end; index++) {
-    const beforeVia = alightings[index] >= place.length;
-    const event = beforeVia ? alightings[index] - place.length : alightings[index];
+  for (let index = 0, states = alightings.items[trains]; index < alightings.sizes[trains]; index++) {
+    const beforeVia = states[index] >= place.length;
+    const event = beforeVia ? states[index] - place.length : states[index];
     if (!isNear[place[event]]) continue;
     let best: Way | undefined;
     for (let link = changes.first[place[event]]; link < changes.first[place[event] + 1]; link++) {
       const station = changes.to[link];
-      for (const rest of open) {
-        if (place[rest.from] !== station || (beforeVia && rest.needsVia)) continue;
+      for (let boarding = lastBoarding[station]; boarding > 0; boarding = before[boarding - 1]) {
+        const rest = open[boarding - 1];
+        if (beforeVia && rest.needsVia) continue;
         if (!sweep.allowsChange(event, rest.from, link)) continue;
         const way = wayOff(event, rest, rest.needsVia);
         way.walkM += changes.distanceM[link];
@@ -147,7 +156,7 @@ function withChanges(sweep: Sweep, boardings: Way[], trains: number, notBefore: 
     }
     if (best) ways.push(best);
   }
-  markNear(sweep, open, 0);
+  mark(sweep, open, 0);
   return ways;
 }
 
@@ -156,12 +165,12 @@ function withChanges(sweep: Sweep, boardings: Way[], trains: number, notBefore: 
  * number of trains runs through that call's alightings, so walking them back from the goal finds the best.
  */
 export function trace(sweep: Sweep, start: Start, found: { trains: number; time: number }): RideSpan[] {
-  const { network, alightings, roundEnds, bounds } = sweep;
+  const { network, alightings, bounds } = sweep;
   const { place, arrival } = network.events;
 
   let ways: Way[] = [];
-  for (let index = roundEnds[found.trains - 1]; index < roundEnds[found.trains]; index++) {
-    const event = alightings[index];
+  for (let index = 0; index < alightings.sizes[found.trains]; index++) {
+    const event = alightings.items[found.trains][index];
     const goal = event < place.length && bounds.trains[place[event]] === 0 && sweep.goalAt(place[event]);
     if (!goal || arrival[event] + goal.seconds !== found.time) continue;
     const way = wayOff(event, undefined, sweep.via >= 0);

@@ -27,7 +27,7 @@ export const forManySeeds = (runs: number, check: (dice: Dice) => Promise<void>)
     { seed: 1, numRuns: Number(process.env.PROPERTY_RUNS ?? runs) },
   );
 
-const clock = (minute: number) =>
+export const clock = (minute: number) =>
   [Math.floor(minute / 60), minute % 60].map((part) => String(part).padStart(2, '0')).join(':');
 
 interface Trip {
