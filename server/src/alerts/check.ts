@@ -1,5 +1,6 @@
 import { isRide, type Journey } from '@perron/domain/journey';
-import { HOUR_MS } from '@perron/domain/time';
+import { isRepeating, nextTravelDay } from '@perron/domain/repeats';
+import { HOUR_MS, shiftDay } from '@perron/domain/time';
 import { newsFor, sight, type FeedWord, type Told } from '@perron/domain/trip-news';
 import { watchedFromMs } from '@perron/domain/watching';
 import { disruptionsOf } from '../disruptions/affected';
@@ -8,8 +9,8 @@ import { refreshJourney } from '../journeys/refresh';
 import type { Snapshot } from '../live/snapshot';
 import { arrivalUpdater, zoneOf } from '../saved-trips/occurrence';
 import { EVERY_ROUND } from '../saved-trips/tables';
-import type { DueTrip } from './due-trips';
-import { eveningBefore, nextDaytimeMs } from './hours';
+import type { DueTrip, JourneysOf } from './due-trips';
+import { eveningOf, nextDaytimeMs } from './hours';
 
 /** A feed may tell of a delay only after the train should have arrived. */
 const LATE_WORD_MS = HOUR_MS;
@@ -23,6 +24,7 @@ export interface Check {
   snapshot: Snapshot;
   nowMs: number;
   canPush: boolean;
+  journeysOf: JourneysOf;
 }
 
 export const worksOn = ({ snapshot, nowMs }: Check, journey: Journey, languages: string[] = []) =>
@@ -61,26 +63,34 @@ export function observe(check: Check, outline: Journey) {
   };
 }
 
-/** Before its watch, a trip is looked at after each import, and through the evening before. */
-function beforeWatch(
-  { nowMs, roundMs, snapshot }: Check,
-  { sighting }: Observation,
-  trip: DueTrip,
-  told: Told,
-) {
-  const { fromMs, untilMs } = eveningBefore(trip.day, sighting.timeZone);
+function eveningLooks({ nowMs, roundMs }: Check, { fromMs, untilMs }: ReturnType<typeof eveningOf>) {
   const isEvening = nowMs >= fromMs && nowMs < untilMs;
+  // The evening's last round always looks, since later is too late.
+  const looks = isEvening ? [nowMs + ROUNDS_PER_EVENING_LOOK * roundMs, untilMs - roundMs] : [fromMs];
+  return { isEvening, nextLookMs: Math.min(...looks.map(Math.ceil).filter((ms) => ms > nowMs)) };
+}
+
+/** Before its watch, a trip is looked at after each import, and through the evening before. */
+function beforeWatch(check: Check, { sighting }: Observation, trip: DueTrip, told: Told) {
+  const { nowMs, snapshot } = check;
+  const { isEvening, nextLookMs } = eveningLooks(check, eveningOf(shiftDay(trip.day, -1), sighting.timeZone));
   const isChanged = trip.planVersion !== snapshot.plan.version && sighting.mark !== (told.timetable ?? '');
   const mayPushMs = isChanged ? nextDaytimeMs(nowMs, sighting.timeZone) : nowMs;
-  // The evening's last round always looks, since later is too late.
-  const eveningLooks = isEvening ? [nowMs + ROUNDS_PER_EVENING_LOOK * roundMs, untilMs - roundMs] : [fromMs];
-  const looks = [mayPushMs, ...eveningLooks.map(Math.ceil)];
   return {
     isEvening,
     isImportDue: isChanged && mayPushMs === nowMs,
     isImportPutOff: mayPushMs > nowMs,
-    nextLookMs: Math.min(...looks.filter((ms) => ms > nowMs)),
+    nextLookMs: mayPushMs > nowMs ? Math.min(mayPushMs, nextLookMs) : nextLookMs,
   };
+}
+
+/** A trip that repeats tomorrow, but arrives too late today to move on in time, is looked at a day ahead. */
+function dayAfterLooks(check: Check, { repetition, day }: DueTrip, arrivalMs: number, timeZone: string) {
+  if (!isRepeating(repetition)) return undefined;
+  const evening = eveningOf(day, timeZone);
+  if (arrivalMs < evening.untilMs - ROUNDS_PER_EVENING_LOOK * check.roundMs) return undefined;
+  const dayAfter = shiftDay(day, 1);
+  return nextTravelDay(repetition, day, dayAfter) === dayAfter ? eveningLooks(check, evening) : undefined;
 }
 
 export type Verdict = ReturnType<typeof judge>;
@@ -103,6 +113,7 @@ export function judge(check: Check, observation: Observation, trip: DueTrip, tol
     imported: listens && early?.isImportDue === true,
   });
 
+  const dayAfter = dayAfterLooks(check, trip, arrivalMs, observation.sighting.timeZone);
   const whileWatched = nowMs < arrivalMs + LATE_WORD_MS ? EVERY_ROUND : null;
   return {
     trip,
@@ -110,11 +121,14 @@ export function judge(check: Check, observation: Observation, trip: DueTrip, tol
     news,
     /** Nothing when the record stays as it is. */
     told: told === toldBefore ? undefined : told,
+    isDayAfterDue: dayAfter?.isEvening === true,
     row: {
       ref: trip.ref,
       revision: trip.revision + 1,
       arrivalMs,
-      dueAtMs: early ? Math.min(early.nextLookMs, watchFromMs) : whileWatched,
+      dueAtMs: early
+        ? Math.min(early.nextLookMs, dayAfter?.nextLookMs ?? Infinity, watchFromMs)
+        : whileWatched,
       planVersion: early?.isImportPutOff ? trip.planVersion : check.snapshot.plan.version,
       checkedAtMs: watched ? nowMs : trip.checkedAtMs,
     },

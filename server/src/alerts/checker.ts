@@ -1,7 +1,7 @@
 import type { Context } from '../feature';
 import type { Walking } from '../walking/walking';
 import { checkBatch } from './batch';
-import { dueTrips, type DueTrip } from './due-trips';
+import { dueTrips, storedJourneysOf, type DueTrip, type JourneysOf } from './due-trips';
 
 /** The rounds that take all coming trips after an import. The second finds those that the first found busy. */
 const SWEEPS_PER_IMPORT = 2;
@@ -9,6 +9,7 @@ const SWEEPS_PER_IMPORT = 2;
 /** Gives the function that runs one round of checks. A batch that fails does not keep the others from it. */
 export function createChecker(context: Context, walking: Walking) {
   const { db, clock, snapshots, settings, push } = context;
+  const journeysOf: JourneysOf = (trips) => storedJourneysOf(db, trips);
   let swept = { version: '', times: 0 };
 
   return async function runRound(stopping?: AbortSignal): Promise<{ checked: number }> {
@@ -23,7 +24,7 @@ export function createChecker(context: Context, walking: Walking) {
     while (!stopping?.aborted) {
       trips = await dueTrips(db, clock.now(), trips.at(-1), newVersion);
       if (trips.length === 0) break;
-      const check = { ...round, snapshot: snapshots.current(), nowMs: clock.now() };
+      const check = { ...round, journeysOf, snapshot: snapshots.current(), nowMs: clock.now() };
       await checkBatch(context, walking, check, trips).catch((error: unknown) => failures.push(error));
       checked += trips.length;
     }

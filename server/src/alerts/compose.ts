@@ -10,7 +10,6 @@ import { remembered } from '../remembered';
 import type { Walking } from '../walking/walking';
 import type { Check, Verdict } from './check';
 import type { Outgoing } from './delivery';
-import { journeysOf } from './due-trips';
 import { forEachTrip } from './for-each-trip';
 import { pushText } from './push-text';
 import { findWayOn, needsWayOn } from './way-on';
@@ -28,7 +27,7 @@ async function devicesOf({ db }: Context, userIds: string[], nowMs: number) {
 /** A way on depends on the traveller's own ends and options, so it is searched once for each set of those. */
 async function waysOn(context: Context, walking: Walking, check: Check, verdicts: Verdict[]) {
   const trips = verdicts.filter(needsWayOn).map(({ trip }) => trip);
-  const saved = await journeysOf(context.db, trips);
+  const saved = await check.journeysOf(trips);
   const searches = new Map<string, Promise<Journey | undefined>>();
   const found = new Map<number, Journey | undefined>();
   // Without a way on, the news itself still goes out.

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS, daysBetween } from '@perron/domain/time';
 import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { sessions, users } from '../accounts/tables';
@@ -66,8 +67,9 @@ async function openParcel({ db, clock }: Context, parcel: string) {
 
   return rows.map(({ waiting, device: { token, platform }, trip, accountNotify }) => {
     const { ref, sessionId, day, reason, title, text } = waiting;
-    const secondsLeft = Math.ceil((trip.arrivalMs - clock.now()) / 1000);
-    const isWanted = trip.notify && accountNotify && trip.day === day && secondsLeft > 0;
+    const arrivalMs = trip.arrivalMs + daysBetween(trip.day, day) * DAY_MS;
+    const secondsLeft = Math.ceil((arrivalMs - clock.now()) / 1000);
+    const isWanted = trip.notify && accountNotify && trip.day <= day && secondsLeft > 0;
     if (!isWanted || !token) return { ref, sessionId };
     const lifetimeSeconds = Math.min(secondsLeft, LONGEST_LIFETIME_SECONDS);
     const push: Push = {

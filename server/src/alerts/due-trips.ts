@@ -1,3 +1,4 @@
+import type { PlannedJourney } from '@perron/domain/planning';
 import { and, eq, getTableColumns, isNotNull, lte, ne, or, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { isAmong } from '../db/bulk';
@@ -28,7 +29,9 @@ export function dueTrips(db: Database, nowMs: number, last: TripRow | undefined,
 }
 
 /** By `ref`. A trip that has just been deleted is missing. */
-export async function journeysOf(db: Database, trips: TripRow[]) {
+export type JourneysOf = (trips: TripRow[]) => Promise<Map<number, PlannedJourney>>;
+
+export async function storedJourneysOf(db: Database, trips: TripRow[]) {
   const { ref, query, journey } = savedJourneys;
   const refs = trips.map((trip) => trip.ref);
   const rows =

@@ -16,10 +16,10 @@ const moments = new LRUCache<string, number>({
 
 const momentOf = (day: string, time: string, timeZone: string) => moments.memo(`${day} ${time} ${timeZone}`);
 
-export function eveningBefore(day: string, timeZone: string) {
-  const eve = shiftDay(day, -1);
-  return { fromMs: momentOf(eve, EVENING, timeZone), untilMs: momentOf(eve, NIGHT, timeZone) };
-}
+export const eveningOf = (day: string, timeZone: string) => ({
+  fromMs: momentOf(day, EVENING, timeZone),
+  untilMs: momentOf(day, NIGHT, timeZone),
+});
 
 /** When news that can wait may be pushed: now by day, and at night not before the morning. */
 export function nextDaytimeMs(nowMs: number, timeZone: string): number {

@@ -26,7 +26,7 @@ export const waitingPushes = pgTable(
       .references(() => sessions.id, { onDelete: 'cascade' }),
     /** The delivery job that carries it. */
     parcel: uuid().notNull(),
-    /** The trip's day, which a repeating trip may have left by the time that the push can be sent. */
+    /** The day that it is about, which a repeating trip may have left by now, or not yet reached. */
     day: text().notNull(),
     reason: text().$type<PushData['reason']>().notNull(),
     title: text().notNull(),

@@ -46,6 +46,12 @@ export function arrivalUpdater(lastKnown: Journey, nowMs: number): (knownMs: num
   return (knownMs) => (isSure ? arrivalMs : Math.max(arrivalMs, knownMs));
 }
 
+/** What the traveller has come to expect, once the trip has been made as this journey. */
+function habitAfter({ familiarMark }: Pick<StoredTrip, 'familiarMark'>, made: Journey, timeZone: string) {
+  const rides = ridesOf(made);
+  return { familiarMark: rides.some(isGone) ? familiarMark : timetableMark(rides, timeZone) };
+}
+
 /** A repeating trip on the day that is next for it: past those it has made, and around skips and pauses. */
 export function onItsNextDay<Trip extends Omit<StoredTrip, 'ref'>>(
   snapshot: Snapshot,
@@ -72,11 +78,14 @@ export function onItsNextDay<Trip extends Omit<StoredTrip, 'ref'>>(
     const lastKnown = lastKnownJourney(snapshot, trip.journey, nowMs);
     if (nowMs < arrivalUpdater(lastKnown, nowMs)(trip.arrivalMs)) return trip;
 
-    const rides = ridesOf(lastKnown);
-    trip = {
-      ...trip,
-      fromDay: day < longAgo ? longAgo : shiftDay(day, 1),
-      familiarMark: rides.some(isGone) ? trip.familiarMark : timetableMark(rides, timeZone),
-    };
+    const fromDay = day < longAgo ? longAgo : shiftDay(day, 1);
+    trip = { ...trip, ...habitAfter(trip, lastKnown, timeZone), fromDay };
   }
+}
+
+/** A repeating trip as it will be once its present day's ride has arrived. */
+export function onTheDayAfter(snapshot: Snapshot, trip: StoredTrip, nowMs: number): StoredTrip {
+  const today = lastKnownJourney(snapshot, trip.journey, nowMs);
+  const habit = habitAfter(trip, today, zoneOf(snapshot.plan, today));
+  return onItsNextDay(snapshot, { ...trip, ...habit, fromDay: shiftDay(trip.day, 1) }, nowMs);
 }

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { judge } from '../check';
 
 const EVE = shiftDay(TEST_DAY, -1);
-const trip = { day: TEST_DAY, planVersion: 'same', walkBeforeMs: 0, walkAfterMs: 0 };
+const trip = { repetition: {}, day: TEST_DAY, planVersion: 'same', walkBeforeMs: 0, walkAfterMs: 0 };
 const observation = {
   sighting: { timeZone: 'Europe/Amsterdam' },
   watchedFromMs: toMs(at('06:00')),

@@ -12,6 +12,8 @@ export function lines(first = { IC1: 'Alder/4 08:00, Birch 08:30' }) {
     .trip('S2', 'Birch 08:33, Harbour 09:00')
     .trip('S4', 'Birch 09:03, Harbour 09:30')
     .trip('S9', 'Elm 12:00, Fenwick 12:30')
+    .trip('S11', 'Fenwick 22:10, Elm 22:40')
+    .trip('S13', 'Fenwick 22:40, Elm 23:10')
     .add('translations', {
       table_name: 'stops',
       field_name: 'stop_name',
@@ -23,7 +25,12 @@ export function lines(first = { IC1: 'Alder/4 08:00, Birch 08:30' }) {
   return feed;
 }
 
-const ENDS = { IC1: ['Alder', 'Birch'], 'IC1 S2': ['Alder', 'Harbour'], S9: ['Elm', 'Fenwick'] };
+const ENDS = {
+  IC1: ['Alder', 'Birch'],
+  'IC1 S2': ['Alder', 'Harbour'],
+  S9: ['Elm', 'Fenwick'],
+  S11: ['Fenwick', 'Elm'],
+};
 
 export const journeyOn = (server, trips = 'IC1', day = undefined) =>
   plannedJourney(server, trips, server.query(...ENDS[trips], { dateTime: at('07:30', day) }));

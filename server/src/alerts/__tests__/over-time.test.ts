@@ -163,6 +163,37 @@ describe('the evening before', () => {
     expect(kim.reasons()).toEqual(reasons);
   });
 
+  test('a commuter who gets home after 22:00 hears of tomorrow too, and is still watched today', async () => {
+    const tomorrow = '2026-06-11';
+    const { server, by } = await story(at('15:00'));
+    const [kim, dayOff, optedOut] = [
+      await watcher(server, { trips: 'S11', repeatDays: [3, 4] }),
+      await watcher(server, { trips: 'S11', repeatDays: [3, 4], skipDates: [tomorrow] }),
+      await watcher(server, { trips: 'S11', repeatDays: [3, 4] }),
+    ];
+    await optedOut.call('patch', 'me', { eveningBefore: false });
+    const offTomorrow = cancelled('S11', tomorrow);
+    await by(at('18:55'), offTomorrow);
+    expect(kim.pushes()).toEqual([]);
+
+    await by(at('19:00'), offTomorrow);
+    expect(kim.pushes()).toMatchObject([
+      {
+        title: 'Thu 11 Jun · Fenwick → Elm',
+        text: '22:10 to Elm is cancelled. Take the 22:40 instead, arriving 23:10.',
+      },
+    ]);
+    expect((await kim.trips())[0].journey).toMatchObject({ plannedDeparture: at('22:10'), status: 'normal' });
+
+    await by(at('21:30'), offTomorrow, delayed('S11', 6, TEST_DAY));
+    for (const moment of [at('23:30'), at('21:00', tomorrow)]) await by(moment, offTomorrow);
+    expect([kim, dayOff, optedOut].map(({ reasons }) => reasons())).toEqual([
+      ['cancelled', 'delay'],
+      ['delay'],
+      ['delay'],
+    ]);
+  });
+
   test("a commuter hears that tomorrow's train does not run", async () => {
     const timetable = lines({})
       .add('calendar_dates', { service_id: 'once', date: '20260610', exception_type: 1 })
