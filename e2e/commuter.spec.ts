@@ -1,5 +1,5 @@
 import { GtfsFeed } from '@perron/dev/feeds/gtfs-feed';
-import { alert, delayed } from '@perron/dev/feeds/live-message';
+import { alert, cancelled, delayed } from '@perron/dev/feeds/live-message';
 import { at, TEST_DAY } from '@perron/dev/testing/test-day';
 import { pushesSettled } from '@perron/dev/testing/traveller';
 import { shiftDay } from '@perron/domain/time';
@@ -17,6 +17,8 @@ test.use({
       .trip('IC217', 'Alder/4 08:30, Elm/1 08:42, Birch/1 08:56')
       .trip('S31', 'Birch/2 08:33, Harbour/3 09:00')
       .trip('S33', 'Birch/2 09:03, Harbour/3 09:30')
+      .trip('S91', 'Harbour/3 22:10, Birch/2 22:40')
+      .trip('S93', 'Harbour/3 22:40, Birch/2 23:10')
       .zip(),
   },
 });
@@ -100,4 +102,31 @@ test("a commuter's bad morning", async ({ app, page, server }) => {
 
   const reasons = server.pushes.sent.map(({ data }) => data.reason);
   expect(reasons).toEqual(['works', 'delay', 'missed_change', 'delay']);
+});
+
+test("a late commuter is warned of tomorrow while today's ride is still ahead", async ({
+  app,
+  page,
+  server,
+}) => {
+  await app.setTime(at('18:00'));
+  await saveTrip(app, 'Harbour', 'Birch', at('22:00'));
+  await button(page, /^Trip settings/).click();
+  await page.getByRole('switch', { name: 'Repeat' }).click();
+  await button(page, 'Close').click();
+  await signIn(app, server, 'ada@example.com');
+  await app.tab('Saved');
+
+  await server.publish(cancelled('S91', NEXT_DAY));
+  await app.setTime(at('19:05'));
+  await expect(pushBanner(page)).toContainText(/Thu 11 Jun.*22:10 to Birch is cancelled/);
+  await expect(savedTrips(page)).toHaveAccessibleName(/Today, 22:10 to 22:40.*Tomorrow · S 91 is cancelled/);
+  await app.look('commuter-tomorrow');
+
+  await pushBanner(page).getByRole('button').first().click();
+  await expect(button(page, 'Other options')).toBeVisible();
+  await app.look('commuter-tomorrow-detail');
+  await button(page, 'Other options').click();
+  await expect(button(page, /^22:10 to 22:40, cancelled/).first()).toBeVisible();
+  await expect(button(page, /^22:40 to 23:10/).first()).toBeVisible();
 });

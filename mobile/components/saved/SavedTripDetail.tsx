@@ -10,6 +10,7 @@ import type { useTripUpdates } from '../../lib/saved/use-trip-updates';
 import { JourneyScreen } from '../journey/JourneyScreen';
 import { Button, FreshnessNotice, Notice, RefreshButton } from '../ui';
 import { WayOut } from '../way-out/WayOut';
+import { DayAfterNotice } from './DayAfterNotice';
 import { TripSettingsSheet } from './TripSettingsSheet';
 
 export function SavedTripDetail({
@@ -46,6 +47,7 @@ export function SavedTripDetail({
             />
           )}
           <WayOut query={query} journey={journey} trip={trip} onSwapped={show} />
+          <DayAfterNotice trip={trip} />
         </>
       }
       action={

@@ -10,6 +10,7 @@ import { countdownOf } from '../../lib/journey/outlook';
 import { outerStops } from '../../lib/journey/stops';
 import type { DeviceTrip } from '../../lib/saved/device-trip';
 import { repeatWords, tripStatus, whereKept } from '../../lib/saved/trip-words';
+import { useDayAfter } from '../../lib/saved/use-day-after';
 import { tripZone } from '../../lib/saved/use-saved-trips';
 import { useTripAlerts } from '../../lib/saved/use-trip-alerts';
 import { useStations } from '../../lib/stations/use-stations';
@@ -20,7 +21,7 @@ import { StageStrip } from '../results/StageStrip';
 import { IconButton, Row, RowsCard, Tag, Tappable, Text } from '../ui';
 import { AlertSwitch } from './AlertSwitch';
 import { SwipeToDelete } from './SwipeToDelete';
-import { tripRemarks } from './trip-remarks';
+import { dayAfterRemarks, tripRemarks } from './trip-remarks';
 
 interface Props {
   trip: DeviceTrip;
@@ -49,7 +50,11 @@ export function TripCard({ trip, nowMs, onOpen, onSettings, onDelete }: Props) {
   const day = format.day(words.day(journey), zone);
   const repeats = repeatWords(trip, words);
   const status = tripStatus(t, trip, nowMs);
-  const remarks = tripRemarks(trip, words, nowMs, localDay(nowMs, zone));
+  const dayAfter = useDayAfter(trip, nowMs, zone);
+  const remarks = [
+    ...tripRemarks(trip, words, nowMs, localDay(nowMs, zone)),
+    ...dayAfterRemarks(trip, dayAfter, words),
+  ];
   const spoken = sentence(
     route,
     day,

@@ -9,7 +9,7 @@ import { keptOnDevice } from '../query/kept-queries';
 import { REFRESH_MS } from '../query/use-live-query';
 import { journeyKey, type OpenJourney } from './open-journey';
 
-async function refresh(api: Api, known: OpenJourney): Promise<OpenJourney> {
+export async function refreshed(api: Api, known: OpenJourney): Promise<OpenJourney> {
   const body = { journeys: [known.journey] };
   const { journeys, ...situation } = await api.post('/v1/journeys/refresh', RefreshedJourneys, { body });
   return { ...known, ...situation, journey: journeys[0] ?? known.journey };
@@ -35,7 +35,7 @@ export function useJourney(params: Params, query: JourneyQuery) {
     queryKey: journeyKey(params),
     queryFn({ client, queryKey }) {
       const known = client.getQueryData<OpenJourney | null>(queryKey);
-      return known ? refresh(api, known) : find(api, query, params);
+      return known ? refreshed(api, known) : find(api, query, params);
     },
     enabled: useIsFocused(),
     refetchInterval: ({ state }) => (state.data ? REFRESH_MS : false),

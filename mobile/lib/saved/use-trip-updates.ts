@@ -10,7 +10,7 @@ import { refreshTrips } from './refresh-trips';
 import { useSavedTrips } from './use-saved-trips';
 
 const NEAR_REFRESH_MS = 30_000;
-const FAR_REFRESH_MS = 5 * MINUTE_MS;
+export const FAR_REFRESH_MS = 5 * MINUTE_MS;
 const SYNC_MS = 2 * MINUTE_MS;
 const SYNC_RETRY_MS = 10_000;
 

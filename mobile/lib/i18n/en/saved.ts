@@ -35,6 +35,7 @@ export default {
     expired: 'Expired',
     onFoot: 'On foot',
   },
+  tomorrow: { remark: 'Tomorrow · {{remark}}', options: 'Other options' },
   retimed: {
     leaves: 'Timetable changed: {{service}} leaves at {{time}} instead of {{former}}',
     arrives: 'Timetable changed: {{service}} arrives at {{time}} instead of {{former}}',

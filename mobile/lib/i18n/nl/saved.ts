@@ -38,6 +38,7 @@ export default {
     expired: 'Verlopen',
     onFoot: 'Te voet',
   },
+  tomorrow: { remark: 'Morgen · {{remark}}', options: 'Andere reisopties' },
   retimed: {
     leaves: 'Dienstregeling gewijzigd: {{service}} vertrekt om {{time}} in plaats van {{former}}',
     arrives: 'Dienstregeling gewijzigd: {{service}} komt aan om {{time}} in plaats van {{former}}',
