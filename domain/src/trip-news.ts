@@ -38,6 +38,8 @@ export interface Interest {
   imported: boolean;
   /** The `timetableMark` that a repeating trip was last made with, which is no news the next time. */
   familiarMark?: string;
+  /** It was made with that mark twice running, so the traveller no longer counts on the saved times. */
+  isHabit?: boolean;
 }
 
 export type News =
@@ -109,8 +111,9 @@ function cancellation({ rides, nowMs, id, feedWord }: Sighting, told: Told): Fin
   };
 }
 
-function timetableChange({ mark }: Sighting, told: Told, { familiarMark }: Interest): Finding {
-  const known = told.timetable === undefined ? ['', familiarMark] : [told.timetable];
+function timetableChange({ mark }: Sighting, told: Told, { familiarMark, isHabit }: Interest): Finding {
+  const expected = isHabit ? [familiarMark] : ['', familiarMark];
+  const known = told.timetable === undefined ? expected : [told.timetable];
   return known.includes(mark) ? {} : { news: [{ reason: 'timetable' }], told: { timetable: mark } };
 }
 

@@ -74,7 +74,9 @@ function eveningLooks({ nowMs, roundMs }: Check, { fromMs, untilMs }: ReturnType
 function beforeWatch(check: Check, { sighting }: Observation, trip: DueTrip, told: Told) {
   const { nowMs, snapshot } = check;
   const { isEvening, nextLookMs } = eveningLooks(check, eveningOf(shiftDay(trip.day, -1), sighting.timeZone));
-  const isChanged = trip.planVersion !== snapshot.plan.version && sighting.mark !== (told.timetable ?? '');
+  const isChanged =
+    trip.planVersion !== snapshot.plan.version &&
+    sighting.mark !== (told.timetable ?? (trip.isHabit ? trip.familiarMark : ''));
   const mayPushMs = isChanged ? nextDaytimeMs(nowMs, sighting.timeZone) : nowMs;
   return {
     isEvening,
@@ -108,6 +110,7 @@ export function judge(check: Check, observation: Observation, trip: DueTrip, tol
   const { news, told } = newsFor(observation.sighting, toldBefore, {
     thresholdMin: trip.thresholdMin,
     familiarMark: trip.familiarMark,
+    isHabit: trip.isHabit,
     watched,
     evening: listens && trip.eveningBefore && early?.isEvening === true,
     imported: listens && early?.isImportDue === true,

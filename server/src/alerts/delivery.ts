@@ -21,7 +21,8 @@ const LONGEST_LIFETIME_SECONDS = 28 * 86_400;
 
 const Delivery = z.object({ parcel: z.uuid(), failures: z.int() });
 
-export type Outgoing = Omit<typeof waitingPushes.$inferSelect, 'parcel'> & Pick<Push, 'platform'>;
+export type Outgoing = Omit<typeof waitingPushes.$inferSelect, 'parcel' | 'hasFailed'> &
+  Pick<Push, 'platform'>;
 
 /** Queues a job for each parcel of pushes. A job names only its parcel, so what is deleted is not sent. */
 export async function queuePushes(tx: Transaction, pushes: Outgoing[]): Promise<void> {
@@ -31,7 +32,9 @@ export async function queuePushes(tx: Transaction, pushes: Outgoing[]): Promise<
     const unpacked = pushes.filter((push) => push.platform === platform);
     while (unpacked.length > 0) {
       const parcel = randomUUID();
-      rows.push(...unpacked.splice(0, PUSHES_PER_CALL).map((push) => ({ ...push, parcel })));
+      rows.push(
+        ...unpacked.splice(0, PUSHES_PER_CALL).map((push) => ({ ...push, parcel, hasFailed: false })),
+      );
       await addJob(tx, DELIVERY_TASK, { parcel, failures: 0 });
     }
   }
@@ -121,6 +124,7 @@ export async function deliverParcel(
   if (mismatched > 0) log.warn({ mismatched }, "Push tokens do not fit the gateway's app or environment");
   if (failed > 0) {
     log.warn({ failed }, 'Pushes failed, and will be tried again');
+    await db.update(waitingPushes).set({ hasFailed: true }).where(eq(waitingPushes.parcel, parcel));
     // The library's own backoff soon grows to longer than a trip lasts.
     const waitSeconds = Math.min(FIRST_RETRY_SECONDS * 2 ** failures, LONGEST_RETRY_SECONDS);
     await addJob(db, DELIVERY_TASK, { parcel, failures: failures + 1 }, waitSeconds);

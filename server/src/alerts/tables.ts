@@ -1,6 +1,16 @@
 import type { PushData } from '@perron/domain/saved-trip';
 import type { Told } from '@perron/domain/trip-news';
-import { bigint, index, json, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  index,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { ownerId, sessions } from '../accounts/tables';
 import { tripRef } from '../saved-trips/tables';
 
@@ -31,6 +41,7 @@ export const waitingPushes = pgTable(
     reason: text().$type<PushData['reason']>().notNull(),
     title: text().notNull(),
     text: text().notNull(),
+    hasFailed: boolean().notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.ref, table.sessionId] }),

@@ -49,7 +49,8 @@ export function arrivalUpdater(lastKnown: Journey, nowMs: number): (knownMs: num
 /** What the traveller has come to expect, once the trip has been made as this journey. */
 function habitAfter({ familiarMark }: Pick<StoredTrip, 'familiarMark'>, made: Journey, timeZone: string) {
   const rides = ridesOf(made);
-  return { familiarMark: rides.some(isGone) ? familiarMark : timetableMark(rides, timeZone) };
+  const mark = timetableMark(rides, timeZone);
+  return rides.some(isGone) ? {} : { familiarMark: mark, isHabit: mark === familiarMark };
 }
 
 /** A repeating trip on the day that is next for it: past those it has made, and around skips and pauses. */

@@ -47,6 +47,7 @@ function newTrip(snapshot: Snapshot, userId: string, id: string, request: SaveRe
     revision: 0,
     fromDay: day,
     familiarMark: '',
+    isHabit: false,
     // It may have been planned on an earlier timetable.
     planVersion: '',
     checkedAtMs: null,

@@ -1,5 +1,6 @@
 import { LIMITS } from '@perron/domain/limits';
 import { and, count, desc, eq, getTableColumns, gt, lte, sql, type SQL } from 'drizzle-orm';
+import { forgetUndelivered } from '../alerts/push-records';
 import type { Database, Transaction } from '../db/database';
 import { isAmong, updateEach } from '../db/bulk';
 import { deletedTrips, savedJourneys, savedTrips, type StoredTrip } from './tables';
@@ -43,7 +44,9 @@ export const isDeleted = async (tx: Transaction, userId: string, id: string) =>
 /** Also marks an id that was never saved, since its save may still be on the way. */
 export async function deleteTrips(tx: Transaction, userId: string, ids: string[]): Promise<void> {
   if (ids.length === 0) return;
-  await tx.delete(savedTrips).where(and(eq(savedTrips.userId, userId), isAmong(savedTrips.id, ids)));
+  const trips = and(eq(savedTrips.userId, userId), isAmong(savedTrips.id, ids));
+  await forgetUndelivered(tx, userId, trips);
+  await tx.delete(savedTrips).where(trips);
   await tx
     .insert(deletedTrips)
     .values(ids.map((id) => ({ userId, id })))

@@ -40,6 +40,7 @@ export const savedTrips = pgTable(
     /** The first day that a repeating trip has not left behind. A skipped day from here on can come back. */
     fromDay: text().notNull(),
     familiarMark: text().notNull(),
+    isHabit: boolean().notNull().default(false),
     /** Trips with the same `outlineOf` are checked together. */
     outlineKey: text().notNull(),
     /** The journey's name in the record of pushes. */

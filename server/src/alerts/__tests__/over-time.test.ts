@@ -122,6 +122,23 @@ describe('a new timetable', () => {
     for (const moment of [at('12:00'), at('19:05'), at('07:00', '2026-06-11')]) await by(moment);
     expect(kim.reasons()).toEqual(['timetable']);
   });
+
+  test.each([
+    { after: 'one ride is no news', lastDay: TEST_DAY, more: [] },
+    {
+      after: 'two rides is pushed',
+      lastDay: '2026-06-11',
+      more: ['08:00 to Birch runs at its usual times again.'],
+    },
+  ])("a commuter's return to the saved times after $after", async ({ lastDay, more }) => {
+    const { server, by, timetableBecomes } = await story();
+    const kim = await watcher(server, { repeatDays: [3, 4, 5, 6] });
+    await timetableBecomes({ IC1: 'Alder/4 08:05, Birch 08:35' });
+    await by(at('12:00', lastDay));
+    await timetableBecomes({ IC1: 'Alder/4 08:00, Birch 08:30' });
+    for (const day of [lastDay, '2026-06-12']) await by(at('19:05', day));
+    expect(kim.texts()).toEqual([expect.stringContaining('has new times'), ...more]);
+  });
 });
 
 describe('the evening before', () => {
@@ -190,7 +207,7 @@ describe('the evening before', () => {
     expect([kim, dayOff, optedOut].map(({ reasons }) => reasons())).toEqual([
       ['cancelled', 'delay'],
       ['delay'],
-      ['delay'],
+      ['delay', 'cancelled'],
     ]);
   });
 

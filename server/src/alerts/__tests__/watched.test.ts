@@ -160,6 +160,18 @@ describe('while the gateway fails', () => {
     expect(await server.context.metrics.metrics()).toMatch(/perron_pushes_total\{outcome="failed"\} [1-9]/);
   });
 
+  test('a trip that is deleted and saved again still gets its push', async () => {
+    const kim = await watcher(server);
+    const send = vi.spyOn(server.pushes, 'send').mockRejectedValue(new Error('down'));
+    await server.publish(delayed('IC1', 6));
+    await expect.poll(() => server.context.db.$count(waitingPushes, waitingPushes.hasFailed)).toBe(1);
+    await kim.call('delete', `saved-trips/${kim.tripId}`);
+    await kim.save(kim.planned);
+    send.mockRestore();
+    await pushesSettled(server);
+    expect(kim.reasons()).toEqual(['delay']);
+  });
+
   test('only the failed push is sent again, and only a dead token is dropped', async () => {
     const outcomes = ['sent', 'failed', 'dead_token', 'mismatch'];
     for (const token of outcomes) await watcher(server, { device: { token } });
