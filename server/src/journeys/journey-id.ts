@@ -22,6 +22,15 @@ function hasTwin(plan: Timetable, { planned }: RunView, { trip, day, from, to }:
 const earlierVisits = ({ stops: { place } }: Timetable, stops: Int32Array, position: number) =>
   stops.subarray(0, position).filter((stop) => place[stop] === place[stops[position]]).length;
 
+/** A mark for each call before it at the same place and time, since live data may skip one and not the other. */
+function repeats({ stops: { place } }: Timetable, stops: Int32Array, times: Int32Array, position: number) {
+  let marks = '';
+  for (let before = position - 1; before >= 0 && times[before] === times[position]; before--) {
+    if (place[stops[before]] === place[stops[position]]) marks += '+';
+  }
+  return marks;
+}
+
 /** Trip ids change with each import, so a ride is known by its stations and times wherever those suffice. */
 export function rideKey(plan: Timetable, view: RunView, span: RunSpan): string {
   const { stop, arrival, departure } = view.planned;
@@ -32,8 +41,9 @@ export function rideKey(plan: Timetable, view: RunView, span: RunSpan): string {
     const visits = [span.from, span.to].map((position) => earlierVisits(plan, stop, position));
     return [ends, extra.tripId, extra.startTime, ...visits].join('\t');
   }
-  const times = `${departure[span.from]}\t${arrival[span.to]}`;
-  return `${ends}\t${times}\t${hasTwin(plan, view, span) ? view.train.tripId : ''}`;
+  const leaves = `${departure[span.from]}${repeats(plan, stop, departure, span.from)}`;
+  const arrives = `${arrival[span.to]}${repeats(plan, stop, arrival, span.to)}`;
+  return `${ends}\t${leaves}\t${arrives}\t${hasTwin(plan, view, span) ? view.train.tripId : ''}`;
 }
 
 export const walkKey = ({ fromPlace, toPlace, plannedDep }: Walk) =>

@@ -71,6 +71,14 @@ test('the same trains are offered with another change when theirs is skipped', a
   expect(marked(await page('Alder', 'Harbour'))).toEqual(['IC1 S2 cancelled ok', 'IC1 S2 alternative ok']);
 });
 
+test('a train that calls twice in one minute is offered to the call that it does not skip', async () => {
+  const feed = oneDay().trip('IC1', 'Alder 08:00, Harbour/1 08:30, Harbour/2 08:30');
+  const { page } = await planner(feed, [
+    runUpdate({ tripId: 'IC1', calls: [{ sequence: 2, state: 'SKIPPED' }] }),
+  ]);
+  expect(marked(await page('Alder', 'Harbour'))).toEqual(['IC1 cancelled', 'IC1 alternative']);
+});
+
 test('a late train that can still be caught is offered, and not again among the earlier ones', async () => {
   const { page, trains } = await planner(hourly(), [delayed('S12', 15)], at('12:05'));
   const first = await page('Alder', 'Harbour', '12:10');
