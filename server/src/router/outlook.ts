@@ -13,12 +13,8 @@ import {
 import { firstFrom, NEVER, NO_ALIGHTING } from './network';
 import type { Sweep } from './sweep';
 
-/** About half a millisecond's worth. Past that, a short journey in a large country is quicker without. */
-const FREE_STEPS = 100_000;
-/** How many steps can be labelled in the time that a search takes to try one change. */
-const STEPS_PER_CHANGE = 16;
-/** Where the bounds are weak, picking departures takes more steps than this a change, and is given up. */
-const PICKING = { stepsAtFirst: 4096, stepsPerChange: 32 };
+/** A search that passes more departures than this has weak bounds, and is better off with its own marks. */
+const MOST_PASSED = 8192;
 /** Labelling a little ahead of need spares most departures a call of their own. */
 const AHEAD_SECONDS = 900;
 
@@ -37,11 +33,10 @@ export class Outlook {
   readonly #goalTimes = new Int32Array(BEST_RANK + 1).fill(-NEVER);
   readonly #limit: number;
   readonly #firstStep: number;
-  readonly #endStep: number;
   /** The steps from this one, and from this time, have their labels. */
   #knownStep: number;
   #knownTime = NEVER;
-  #pickingSteps = PICKING.stepsAtFirst;
+  #passed = 0;
 
   constructor(
     private readonly sweep: Sweep,
@@ -50,12 +45,12 @@ export class Outlook {
     const { time, first, end, islandOf } = timeline;
     this.#limit = sweep.limits[2];
     this.#firstStep = first[islandOf[sweep.via]];
-    this.#endStep = this.#knownStep = firstFrom(time, this.#firstStep, end[islandOf[sweep.via]], this.#limit);
+    this.#knownStep = firstFrom(time, this.#firstStep, end[islandOf[sweep.via]], this.#limit);
 
     if (shared.labels.length < 2 * time.length) shared.labels = new Int32Array(2 * time.length);
     this.#labels = shared.labels.fill(0, 2 * shared.from, 2 * shared.until);
     this.#labels[UNKNOWN] = BEST_LABEL;
-    shared.from = shared.until = this.#endStep;
+    shared.from = shared.until = this.#knownStep;
 
     const all = sweep.bounds.goalTimes;
     this.#goalTimes[BEST_RANK] = NEVER;
@@ -68,15 +63,11 @@ export class Outlook {
     }
   }
 
-  /** Labels the steps back to the earliest of these events, if the search has worked hard enough to warrant it. */
-  extendTo(boardings: number[], changesTried: number): void {
-    let start = NEVER;
-    for (const event of boardings) start = Math.min(start, this.sweep.network.events.departure[event]);
+  /** Labels the steps back to this time. */
+  extendTo(start: number): void {
     if (start >= this.#knownTime) return;
     const time = start - AHEAD_SECONDS;
     const step = firstFrom(this.timeline.time, this.#firstStep, this.#knownStep, time);
-    if (this.#endStep - step > FREE_STEPS + STEPS_PER_CHANGE * changesTried) return;
-
     this.#seedFrom(time);
     labelSteps(this.timeline.links, this.#labels, step, this.#knownStep);
     shared.from = Math.min(shared.from, step);
@@ -100,11 +91,10 @@ export class Outlook {
     const { event, links } = this.timeline;
     const labels = this.#labels;
     const waiting = this.#waitingAfter(alighting);
-    if (waiting === UNKNOWN || this.#pickingSteps < 0) return round;
+    if (waiting === UNKNOWN || this.#passed > MOST_PASSED) return round;
     if (this.#roundOf(waiting, beforeVia, trains, round) === NEVER) return NEVER;
 
     const wanted = halfWith(this.#rankBefore(this.sweep.limits[round]), round - trains);
-    let steps = 0;
     for (
       let node = waiting;
       isAsGood(halfOf(labels[node], beforeVia), wanted);
@@ -112,9 +102,8 @@ export class Outlook {
     ) {
       if (isAsGood(halfOf(labels[node - 1], beforeVia), wanted))
         this.sweep.tryChange(alighting, event[node >> 1], beforeVia, trains);
-      steps++;
+      this.#passed++;
     }
-    this.#pickingSteps += PICKING.stepsPerChange - steps;
     return this.#roundOf(waiting, beforeVia, trains, round + 1);
   }
 

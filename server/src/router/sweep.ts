@@ -1,5 +1,4 @@
 import type { SearchOptions } from '@perron/domain/journey-query';
-import type { Timeline } from './build/timeline';
 import { changeTable, secondsBetween, type ChangeTable } from './change-table';
 import { lowerBounds, MOST_TRAINS, type End, type LowerBounds } from './lower-bounds';
 import {
@@ -19,7 +18,7 @@ import {
 } from './network';
 import { Outlook } from './outlook';
 import { Stacks } from './stacks';
-import { readyTimeline } from './timelines';
+import { timelineDemand, type TimelineDemand } from './timeline-demand';
 
 /** The traveller's options, with `via` as a station's index. */
 export type Wishes = Omit<SearchOptions, 'via'> & { viaStation?: number };
@@ -58,8 +57,9 @@ export class Sweep {
 
   /** By station and number of trains: its departures from this index on have been dealt with. */
   readonly #unboarded: Int32Array;
-  readonly #timeline: Timeline | undefined;
+  readonly #demand: TimelineDemand | undefined;
   #outlook: Outlook | undefined;
+  #earliestStart = NEVER;
   #changesTried = 0;
   #notBefore = 0;
   #round = 0;
@@ -94,7 +94,7 @@ export class Sweep {
     if (buffers.unboarded.length < slots) buffers.unboarded = new Int32Array(slots);
     this.reached = buffers.reached.fill(MOST_TRAINS + 1, 0, states);
     this.#unboarded = buffers.unboarded.fill(0, 0, slots);
-    this.#timeline = viaStation === undefined ? undefined : readyTimeline(network, hidden, wishes);
+    this.#demand = viaStation === undefined ? undefined : timelineDemand(network, hidden, wishes);
   }
 
   /** Journeys of this many trains or more must now arrive before `time`. */
@@ -117,10 +117,9 @@ export class Sweep {
     alightings.clear();
     pending.clear();
     this.#notBefore = notBefore;
-    if (this.#timeline && limits[2] > -NEVER) this.#outlook ??= new Outlook(this, this.#timeline);
+    if (this.#demand && limits[2] > -NEVER) this.#lookAhead(this.#demand, boardings);
 
     for (let trains = 1; limits[trains] > -NEVER; trains++) {
-      this.#outlook?.extendTo(boardings, this.#changesTried);
       this.#soonest = NEVER;
       this.#round = trains;
       if (trains === 1) for (const event of boardings) this.#ride(event, this.via >= 0, 1);
@@ -133,6 +132,19 @@ export class Sweep {
       if (trains >= pending.highest) break;
     }
     return arrivals;
+  }
+
+  /** Extends the outlook to these events or, while there is no timeline for one, tells what it would have saved. */
+  #lookAhead(demand: TimelineDemand, boardings: number[]): void {
+    const covered = Math.min(this.#earliestStart, this.limits[2]);
+    let start = covered;
+    for (const event of boardings) start = Math.min(start, this.network.events.departure[event]);
+    if (start === covered) return;
+
+    if (demand.timeline) (this.#outlook ??= new Outlook(this, demand.timeline)).extendTo(start);
+    else demand.note(this.via, this.#changesTried, covered - start);
+    this.#earliestStart = start;
+    this.#changesTried = 0;
   }
 
   callsAtVia(event: number): boolean {

@@ -3,30 +3,29 @@ import { snapshotOf } from '@perron/dev/testing/snapshot-of';
 import { at, TEST_DAY } from '@perron/dev/testing/test-day';
 import { timetableOf } from '@perron/dev/testing/timetable-of';
 import { toMs } from '@perron/domain/time';
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { findStation } from '../../timetable/lookup';
-import { buildTimeline } from '../build/timeline';
 import { findOptions } from '../find-options';
 import { findWayOn } from '../find-way-on';
 import { labelSteps } from '../labels';
 import { Sweep } from '../sweep';
+import { timelineDemand } from '../timeline-demand';
 import { randomQuestion } from './random-question';
 import { clock, forManySeeds, randomRailway } from './random-railway';
 
-vi.mock('../build/timeline', { spy: true });
+vi.mock('../timeline-demand', { spy: true });
 vi.mock('../labels', { spy: true });
 
 const pickedChanges = vi.spyOn(Sweep.prototype, 'tryChange');
 
 beforeEach(() => void vi.clearAllMocks());
 
-/** The first search of a network goes without an outlook, and has the timeline built for the second. */
+const demands = () => vi.mocked(timelineDemand).mock.results.flatMap(({ value }) => value ?? []);
+
 async function withoutAndWith(search) {
   const without = await search();
-  await nextTurn();
-  await Promise.all(vi.mocked(buildTimeline).mock.results.map(({ value }) => value));
-  await nextTurn();
+  await Promise.all(demands().map((demand) => demand.build()));
   vi.clearAllMocks();
   return [without, await search()];
 }
@@ -63,11 +62,11 @@ test.each([
 });
 
 /** From Alder to Harbour by way of Birch, all day. */
-async function viaBirch(feed: GtfsFeed) {
+async function searchViaBirch(feed: GtfsFeed) {
   const snapshot = snapshotOf(await timetableOf(feed));
   const endAt = (id: string) => [{ station: findStation(snapshot.plan, id), seconds: 0, distanceM: 0 }];
   const day = { fromSec: toMs(at('05:00')) / 1000, untilSec: toMs(at('23:00')) / 1000 };
-  return withoutAndWith(() =>
+  return () =>
     findOptions(snapshot, {
       origins: endAt('Alder'),
       destinations: endAt('Harbour'),
@@ -79,9 +78,31 @@ async function viaBirch(feed: GtfsFeed) {
       count: Infinity,
       slowerSeconds: 3600,
       longestSeconds: 24 * 3600,
-    }),
-  );
+    });
 }
+
+const viaBirch = async (feed: GtfsFeed) => withoutAndWith(await searchViaBirch(feed));
+
+test.each([
+  { where: 'where most trains are tried', others: 0, isBuilt: true },
+  { where: 'but not where few are', others: 400, isBuilt: false },
+])('searches have a timeline built $where', async ({ others, isBuilt }) => {
+  const feed = new GtfsFeed();
+  for (let hour = 10; hour < 14; hour++) {
+    feed
+      .trip(`IC${hour}`, `Alder ${hour}:00, Birch ${hour}:10`)
+      .trip(`S${hour}`, `Birch ${hour}:30, Harbour ${hour}:50`);
+  }
+  for (let minute = 0; minute < others; minute++)
+    feed.trip(`RE${minute}`, `Harbour ${clock(480 + minute)}, Elm ${clock(490 + minute)}`);
+  const search = await searchViaBirch(feed);
+  await search();
+  await sleep(0);
+  await vi.waitFor(async () => {
+    await search();
+    expect(vi.mocked(labelSteps).mock.calls.length > 0).toBe(isBuilt);
+  });
+});
 
 test('a goal with more arrivals than a label has ranks loses none of them', async () => {
   const feed = new GtfsFeed();

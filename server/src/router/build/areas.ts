@@ -1,30 +1,37 @@
-import type { ChangeTable } from '../change-table';
+import { derived } from '../../remembered';
 import type { Network } from '../network';
 
-/** Each is given by place, and known by one of its places. */
-export interface Areas {
+/** Hubs and islands are given by place, and each is known by one of its places. */
+interface Areas {
   /** Stations that a chain of walks links. */
   hubOf: Int32Array;
   /** Places that a chain of trains and walks links. No journey leaves its island. */
   islandOf: Int32Array;
+  /** By island. */
+  eventCounts: Int32Array;
 }
 
-export function areasOf({ plan, placeCount, hops }: Network, walks: ChangeTable): Areas {
+export const areasOf = derived(({ plan, placeCount, hops, departures }: Network): Areas => {
   const leader = Int32Array.from({ length: placeCount }, (_, place) => place);
   function leaderOf(place: number) {
     while (leader[place] !== place) place = leader[place] = leader[leader[place]];
     return place;
   }
 
-  for (let station = 0; station < plan.stations.length; station++) {
-    for (let link = walks.first[station]; link < walks.first[station + 1]; link++)
-      leader[leaderOf(station)] = leaderOf(walks.to[link]);
-  }
+  plan.neighbours.forEach((neighbours, here) => {
+    for (const { station } of neighbours) leader[leaderOf(here)] = leaderOf(station);
+  });
   const hubOf = leader.map(leaderOf);
 
   for (let place = 0; place < placeCount; place++) {
     for (let hop = hops.first[place]; hop < hops.first[place + 1]; hop += 2)
       leader[leaderOf(place)] = leaderOf(hops.rows[hop]);
   }
-  return { hubOf, islandOf: leader.map(leaderOf) };
-}
+  const islandOf = leader.map(leaderOf);
+
+  const eventCounts = new Int32Array(placeCount);
+  islandOf.forEach(
+    (island, place) => (eventCounts[island] += departures.first[place + 1] - departures.first[place] - 1),
+  );
+  return { hubOf, islandOf, eventCounts };
+});

@@ -1,5 +1,5 @@
 import { inTurns } from '../../in-turns';
-import type { ChangeTable } from '../change-table';
+import { changeTable } from '../change-table';
 import { ENDS, GOES_ON, NEVER, NO_ALIGHTING, NO_BOARDING, type Network } from '../network';
 import { areasOf } from './areas';
 import { byDeparture } from './departures';
@@ -48,22 +48,22 @@ class Builder implements Timeline {
 
   constructor(
     private readonly network: Network,
-    changes: ChangeTable,
     private readonly hidden: number,
   ) {
-    const { placeCount, events, departures, seats } = network;
-    ({ hubOf: this.#hubOf, islandOf: this.islandOf } = areasOf(network, changes));
+    const { placeCount, events, seats } = network;
+    const { hubOf, islandOf, eventCounts } = areasOf(network);
+    this.#hubOf = hubOf;
+    this.islandOf = islandOf;
     this.#earliest = new Int32Array(placeCount);
+    // No option but a shorter minimum makes a change quicker than it is in this table.
+    const changes = changeTable(network, { walkSpeed: Infinity });
     this.#changeSeconds = changes.first
       .subarray(1)
       .map((end, station) =>
         changes.leastSeconds.subarray(changes.first[station], end).reduce((a, b) => Math.min(a, b)),
       );
 
-    const room = new Int32Array(placeCount);
-    this.islandOf.forEach(
-      (island, place) => (room[island] += departures.first[place + 1] - departures.first[place]),
-    );
+    const room = eventCounts.slice();
     for (const [event, others] of seats) room[this.islandOf[events.place[event]]] += others.length - 1;
     let count = 1;
     this.end = room.map((steps) => (count += steps));
@@ -140,13 +140,9 @@ class Builder implements Timeline {
 }
 
 /** Without the runs that have the flag `hidden`. */
-export async function buildTimeline(
-  network: Network,
-  changes: ChangeTable,
-  hidden: number,
-): Promise<Timeline> {
+export async function buildTimeline(network: Network, hidden: number): Promise<Timeline> {
   const order = await byDeparture(network, network.events);
-  const builder = new Builder(network, changes, hidden);
+  const builder = new Builder(network, hidden);
   await inTurns(0, order.length, (from, until) => {
     for (let index = from; index < until; index++) builder.add(order[order.length - 1 - index]);
   });
