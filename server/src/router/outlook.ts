@@ -21,6 +21,17 @@ const AHEAD_SECONDS = 900;
 /** Searches take turns with these, as with their other buffers. Steps outside the range have no labels. */
 const shared = { labels: new Int32Array(), from: 0, until: 0 };
 
+/** The last distinct times before the limit, rising: from the best rank, which stands for all sooner, to none. */
+function rankedTimes(goalTimes: Int32Array, limit: number): Int32Array {
+  const ranked = new Int32Array(BEST_RANK + 1).fill(-NEVER);
+  let index = BEST_RANK;
+  ranked[index] = NEVER;
+  for (let next = firstFrom(goalTimes, 1, goalTimes.length, limit) - 1; next > 0 && index > 1; next--) {
+    if (goalTimes[next] < ranked[index]) ranked[--index] = goalTimes[next];
+  }
+  return ranked;
+}
+
 /**
  * Lower bounds that know the time of day, for a search with a via station. Such a journey is so long that the
  * usual bounds fall hours short, and the search would ride most trains in the country twice over.
@@ -29,8 +40,7 @@ const shared = { labels: new Int32Array(), from: 0, until: 0 };
  */
 export class Outlook {
   readonly #labels: Int32Array;
-  /** The last times at which the goal is reached before the limit, rising, so from the best rank to none. */
-  readonly #goalTimes = new Int32Array(BEST_RANK + 1).fill(-NEVER);
+  readonly #goalTimes: Int32Array;
   readonly #limit: number;
   readonly #firstStep: number;
   /** The steps from this one, and from this time, have their labels. */
@@ -44,6 +54,7 @@ export class Outlook {
   ) {
     const { time, first, end, islandOf } = timeline;
     this.#limit = sweep.limits[2];
+    this.#goalTimes = rankedTimes(sweep.bounds.goalTimes, this.#limit);
     this.#firstStep = first[islandOf[sweep.via]];
     this.#knownStep = firstFrom(time, this.#firstStep, end[islandOf[sweep.via]], this.#limit);
 
@@ -51,16 +62,6 @@ export class Outlook {
     this.#labels = shared.labels.fill(0, 2 * shared.from, 2 * shared.until);
     this.#labels[UNKNOWN] = BEST_LABEL;
     shared.from = shared.until = this.#knownStep;
-
-    const all = sweep.bounds.goalTimes;
-    this.#goalTimes[BEST_RANK] = NEVER;
-    for (
-      let next = firstFrom(all, 1, all.length, this.#limit) - 1, index = BEST_RANK;
-      next > 0 && index > 1;
-      next--
-    ) {
-      if (all[next] < this.#goalTimes[index]) this.#goalTimes[--index] = all[next];
-    }
   }
 
   /** Labels the steps back to this time. */
@@ -86,7 +87,10 @@ export class Outlook {
     return this.#roundOf(this.#waitingAfter(alighting), beforeVia, trains, round);
   }
 
-  /** Has the search try the changes that are due in this round, and gives the round of those that are left. */
+  /**
+   * Has the search try the changes that are due in this round, and gives the round of those that are left: this
+   * very round if it cannot tell.
+   */
   change(alighting: number, beforeVia: boolean, trains: number, round: number): number {
     const { event, links } = this.timeline;
     const labels = this.#labels;

@@ -2,7 +2,7 @@
 export class Stacks {
   readonly items: number[][];
   readonly sizes: number[];
-  /** The highest stack that has had an item since. */
+  /** The highest stack that has had an item since they were cleared. */
   highest = 0;
 
   constructor(count: number) {

@@ -24,7 +24,9 @@ export interface Timeline {
   end: Int32Array;
 }
 
-export const [STAY, CHANGE, WAIT] = [0, 1, 2];
+const STAY = 0;
+export const CHANGE = 1;
+export const WAIT = 2;
 
 /** The nodes of step 0. A link is UNKNOWN where trains that take no time leave no order between two steps. */
 const NOWHERE = 0;
