@@ -1,4 +1,5 @@
 const tests = '/__tests__/';
+const serverBasics = '^server/src/(in-turns|remembered)[.]ts$';
 
 const forbid = (name, from, to) => ({
   name,
@@ -7,11 +8,11 @@ const forbid = (name, from, to) => ({
   to: typeof to === 'string' ? { path: to } : to,
 });
 
-/** Inside the server, `layer` may import only itself and the folders in `below`. */
+/** Inside the server, `layer` may import only itself, the basics and the folders in `below`. */
 const serverLayer = (layer, below) =>
   forbid(`${layer}-imports-downwards`, `^server/src/${layer}/`, {
     path: '^server/src/',
-    pathNot: `^server/src/(${[layer, ...below].join('|')})/`,
+    pathNot: [serverBasics, `^server/src/(${[layer, ...below].join('|')})/`],
   });
 
 module.exports = {
@@ -22,6 +23,7 @@ module.exports = {
       path: '^(server|mobile|admin)/',
       pathNot: '^$1/',
     }),
+    forbid('server-basics-stand-alone', serverBasics, '^server/src/'),
     serverLayer('gtfs', []),
     serverLayer('timetable', ['gtfs']),
     serverLayer('live', ['timetable', 'gtfs']),
