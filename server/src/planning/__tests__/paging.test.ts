@@ -129,8 +129,11 @@ describe('paging through a random network in both directions', () => {
     timesOf(toMs(journey.plannedDeparture), toMs(journey.plannedArrival), journey.transfers);
   const asExpected = (journey: Journey) =>
     timesOf(journeyDepartureMs(journey), journeyArrivalMs(journey), journey.transfers);
+  // A cancelled ride and its alternative read alike where a train calls at a station twice in one minute.
+  const lineOf = (journey: Journey) =>
+    `${oneLine(journey)}${journey.status === 'cancelled' ? ', cancelled' : ''}`;
   const linesOf = (pages: { journeys: Journey[] }[]) =>
-    pages.flatMap(({ journeys }) => journeys.map(oneLine)).sort();
+    pages.flatMap(({ journeys }) => journeys.map(lineOf)).sort();
 
   async function pageThrough(dice: Dice, isLive: boolean) {
     const snapshot = await randomRailway(dice, { isLive });
