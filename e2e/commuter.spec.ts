@@ -5,7 +5,7 @@ import { pushesSettled } from '@perron/dev/testing/traveller';
 import { shiftDay } from '@perron/domain/time';
 import { expect, test } from './support/fixtures';
 import { button } from './support/planner';
-import { pushBanner, savedTrips, saveTrip, signIn } from './support/saving';
+import { pushBanner, repeatTrip, savedTrips, saveTrip, signIn, tapPush } from './support/saving';
 
 const [EVE, NEXT_DAY] = [shiftDay(TEST_DAY, -1), shiftDay(TEST_DAY, 1)];
 
@@ -26,13 +26,10 @@ test.use({
 test("a commuter's bad morning", async ({ app, page, server }) => {
   test.slow();
   const onTheWay = button(page, /^On the way to Harbour/);
-  const tapPush = () => pushBanner(page).getByRole('button').first().click();
 
   await test.step('saves the trip for every working day', async () => {
     await saveTrip(app, 'Alder', 'Harbour', at('07:55'));
-    await button(page, /^Trip settings/).click();
-    await page.getByRole('switch', { name: 'Repeat' }).click();
-    await button(page, 'Close').click();
+    await repeatTrip(page);
     await signIn(app, server, 'ada@example.com');
     await app.tab('Saved');
     await expect(savedTrips(page)).toHaveAccessibleName(/Tomorrow, 08:00 to 09:00.*repeats Mon–Fri/);
@@ -53,7 +50,7 @@ test("a commuter's bad morning", async ({ app, page, server }) => {
     await app.setTime(at('07:50'));
     await server.publish(delayed('IC215', 5, TEST_DAY));
     await expect(pushBanner(page)).toContainText('5 min');
-    await tapPush();
+    await tapPush(page);
     await expect(page.getByText('If you miss it: 09:03, 30 min later').last()).toBeVisible();
     await app.look('commuter-tight');
 
@@ -70,7 +67,7 @@ test("a commuter's bad morning", async ({ app, page, server }) => {
   await test.step('misses the change, and swaps for today only', async () => {
     await server.publish(delayed('IC215', 12, TEST_DAY));
     await expect(pushBanner(page)).toContainText(/miss your change at Birch.*09:03.*09:30/);
-    await tapPush();
+    await tapPush(page);
     await expect(page.getByText('Arrives 30 min later')).toBeVisible();
     await app.look('commuter-missed');
     await button(page, 'Save for this day only').click();
@@ -111,9 +108,7 @@ test("a late commuter is warned of tomorrow while today's ride is still ahead", 
 }) => {
   await app.setTime(at('18:00'));
   await saveTrip(app, 'Harbour', 'Birch', at('22:00'));
-  await button(page, /^Trip settings/).click();
-  await page.getByRole('switch', { name: 'Repeat' }).click();
-  await button(page, 'Close').click();
+  await repeatTrip(page);
   await signIn(app, server, 'ada@example.com');
   await app.tab('Saved');
 
@@ -123,7 +118,7 @@ test("a late commuter is warned of tomorrow while today's ride is still ahead", 
   await expect(savedTrips(page)).toHaveAccessibleName(/Today, 22:10 to 22:40.*Tomorrow · S 91 is cancelled/);
   await app.look('commuter-tomorrow');
 
-  await pushBanner(page).getByRole('button').first().click();
+  await tapPush(page);
   await expect(button(page, 'Other options')).toBeVisible();
   await app.look('commuter-tomorrow-detail');
   await button(page, 'Other options').click();

@@ -3,7 +3,7 @@ import { at } from '@perron/dev/testing/test-day';
 import { sessions } from '@perron/server/accounts/tables';
 import { expect, test } from './support/fixtures';
 import { button } from './support/planner';
-import { savedTrips, saveTrip, signIn } from './support/saving';
+import { repeatTrip, savedTrips, saveTrip, signIn } from './support/saving';
 
 const toggle = (page, name) => page.getByRole('switch', { name, exact: true });
 
@@ -77,9 +77,7 @@ test.describe('after a new timetable', () => {
     server,
   }) => {
     await saveTrip(app, 'Alder', 'Birch', at('07:55'));
-    await button(page, /^Trip settings/).click();
-    await toggle(page, 'Repeat').click();
-    await button(page, 'Close').click();
+    await repeatTrip(page);
     await server.publishTimetable(new GtfsFeed().trip('IC215', 'Alder 08:04, Birch 08:34'));
     await savedTrips(page).click();
     await button(page, 'Refresh').last().click();
