@@ -56,7 +56,7 @@ export async function findWayOn(schedule: Schedule, query: WayOnQuery): Promise<
     toFrameTime(network, period.untilSec),
   );
   if (aboard.to !== undefined) endRideAt(sweep, eventAt(network, run, aboard.to));
-  const start = { boardings: [boarding], notBefore: toFrameTime(network, query.nowSec), walkM: () => 0 };
-  const soonest = sweep.explore(start.boardings, start.notBefore).at(-1);
+  const start = { boardings: [boarding], walkM: () => 0 };
+  const soonest = sweep.explore(start.boardings, toFrameTime(network, query.nowSec)).at(-1);
   return soonest && trace(sweep, start, soonest);
 }

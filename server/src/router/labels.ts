@@ -7,7 +7,7 @@
  *   0x7f80  the rank of the arrival, the soonest highest
  *   0x8000  left free for comparing
  *
- * The masks stand in place, because names for them slow the pass by a third.
+ * The masks stand in place, because names for them slow a via search by about a tenth.
  */
 export const BEST_LABEL = 0x7fff7fff;
 export const BEST_RANK = 0xff;

@@ -6,7 +6,6 @@ import type { Start } from './trace';
 /** The departures from the stations where a search starts, in the order of setting out, latest first. */
 export class Starts implements Start {
   boardings: number[] = [];
-  readonly notBefore = 0;
   /** No journey from these stations takes fewer. */
   readonly fewestTrains: number;
   readonly fewestSeconds: number;

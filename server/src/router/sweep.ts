@@ -54,6 +54,8 @@ export class Sweep {
   readonly reached: Uint8Array;
   /** By number of trains: the states at which the last `explore` could get off. */
   readonly alightings = alightings;
+  /** As given to the last `explore`. */
+  notBefore = 0;
 
   /** By station and number of trains: its departures from this index on have been dealt with. */
   readonly #unboarded: Int32Array;
@@ -61,7 +63,6 @@ export class Sweep {
   #outlook: Outlook | undefined;
   #earliestStart = NEVER;
   #changesTried = 0;
-  #notBefore = 0;
   #round = 0;
   #soonest = NEVER;
 
@@ -116,7 +117,7 @@ export class Sweep {
     const arrivals: { trains: number; time: number }[] = [];
     alightings.clear();
     pending.clear();
-    this.#notBefore = notBefore;
+    this.notBefore = notBefore;
     if (this.#demand && limits[2] > -NEVER) this.#lookAhead(this.#demand, boardings);
 
     for (let trains = 1; limits[trains] > -NEVER; trains++) {
@@ -214,13 +215,12 @@ export class Sweep {
 
   /** Boards every departure that this round's alightings newly bring within reach. */
   #change(round: number): void {
-    const { limits, reached, barsBoarding, network } = this;
+    const { limits, reached, barsBoarding, network, notBefore } = this;
     const { first: firstLink, to: linked, leastSeconds, mostSeconds, quickestSeconds } = this.changes;
     const { place, arrival, flags } = network.events;
     const { first, time, event: departing } = network.departures;
     const { seconds: secondsLeft, trains: trainsLeft } = this.bounds;
     const unboarded = this.#unboarded;
-    const notBefore = this.#notBefore;
 
     while (pending.sizes[round] > 0) {
       const state = pending.pop(round);
@@ -284,7 +284,7 @@ export class Sweep {
     const { place, departure, flags } = this.network.events;
     const { first, to } = this.changes;
     if (this.reached[boarding + 1 + (beforeVia ? place.length : 0)] <= trains) return;
-    if (flags[boarding] & this.barsBoarding || departure[boarding] < this.#notBefore) return;
+    if (flags[boarding] & this.barsBoarding || departure[boarding] < this.notBefore) return;
     for (let link = first[place[alighting]]; link < first[place[alighting] + 1]; link++) {
       if (to[link] === place[boarding] && this.allowsChange(alighting, boarding, link))
         this.#ride(boarding, beforeVia, trains);

@@ -10,7 +10,6 @@ export interface RideSpan extends RunSpan {
 /** How the last `explore` set out. */
 export interface Start {
   boardings: number[];
-  notBefore: number;
   walkM(boarding: number): number;
 }
 
@@ -125,8 +124,8 @@ function mark({ network, changes: { first, to } }: Sweep, boardings: Way[], isOn
 }
 
 /** For each alighting from the nth train that leads to one of the boardings, the best way on. */
-function withChanges(sweep: Sweep, boardings: Way[], trains: number, notBefore: number): Way[] {
-  const { network, changes, alightings } = sweep;
+function withChanges(sweep: Sweep, boardings: Way[], trains: number): Way[] {
+  const { network, changes, alightings, notBefore } = sweep;
   const { place, arrival, departure, flags } = network.events;
   const { stations } = network.plan;
   const open = boardings.filter(
@@ -178,7 +177,7 @@ export function trace(sweep: Sweep, start: Start, found: { trains: number; time:
     ways.push(way);
   }
   for (let trains = found.trains; trains > 1; trains--) {
-    ways = withChanges(sweep, withBoardings(sweep, ways, trains), trains - 1, start.notBefore);
+    ways = withChanges(sweep, withBoardings(sweep, ways, trains), trains - 1);
   }
 
   let best: Way | undefined;
