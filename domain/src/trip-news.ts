@@ -111,11 +111,15 @@ function cancellation({ rides, nowMs, id, feedWord }: Sighting, told: Told): Fin
   };
 }
 
-function timetableChange({ mark }: Sighting, told: Told, { familiarMark, isHabit }: Interest): Finding {
-  const expected = isHabit ? [familiarMark] : ['', familiarMark];
-  const known = told.timetable === undefined ? expected : [told.timetable];
-  return known.includes(mark) ? {} : { news: [{ reason: 'timetable' }], told: { timetable: mark } };
+/** Whether the timetable differs from what the traveller was told, or else from what they are used to. */
+export function isTimetableNews(mark: string, told: Told, habit: Pick<Interest, 'familiarMark' | 'isHabit'>) {
+  if (told.timetable !== undefined) return mark !== told.timetable;
+  const expected = habit.isHabit ? [habit.familiarMark] : ['', habit.familiarMark];
+  return !expected.includes(mark);
 }
+
+const timetableChange = ({ mark }: Sighting, told: Told, interest: Interest): Finding =>
+  isTimetableNews(mark, told, interest) ? { news: [{ reason: 'timetable' }], told: { timetable: mark } } : {};
 
 /** A ride that was told as cancelled stays off until it is told as running again. */
 const isOff = ({ rides }: Sighting, { cancelled = [] }: Told, ride: number) =>

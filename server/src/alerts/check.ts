@@ -1,7 +1,7 @@
 import { isRide, type Journey } from '@perron/domain/journey';
 import { isRepeating, nextTravelDay } from '@perron/domain/repeats';
 import { HOUR_MS, shiftDay } from '@perron/domain/time';
-import { newsFor, sight, type FeedWord, type Told } from '@perron/domain/trip-news';
+import { isTimetableNews, newsFor, sight, type FeedWord, type Told } from '@perron/domain/trip-news';
 import { watchedFromMs } from '@perron/domain/watching';
 import { disruptionsOf } from '../disruptions/affected';
 import { feedWordOn, lastKnownJourney } from '../journeys/last-known';
@@ -74,9 +74,7 @@ function eveningLooks({ nowMs, roundMs }: Check, { fromMs, untilMs }: ReturnType
 function beforeWatch(check: Check, { sighting }: Observation, trip: DueTrip, told: Told) {
   const { nowMs, snapshot } = check;
   const { isEvening, nextLookMs } = eveningLooks(check, eveningOf(shiftDay(trip.day, -1), sighting.timeZone));
-  const isChanged =
-    trip.planVersion !== snapshot.plan.version &&
-    sighting.mark !== (told.timetable ?? (trip.isHabit ? trip.familiarMark : ''));
+  const isChanged = trip.planVersion !== snapshot.plan.version && isTimetableNews(sighting.mark, told, trip);
   const mayPushMs = isChanged ? nextDaytimeMs(nowMs, sighting.timeZone) : nowMs;
   return {
     isEvening,
