@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, daysBetween } from '@perron/domain/time';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { sessions, users } from '../accounts/tables';
 import { isAmong, rowsOf } from '../db/bulk';
@@ -124,7 +124,10 @@ export async function deliverParcel(
   if (mismatched > 0) log.warn({ mismatched }, "Push tokens do not fit the gateway's app or environment");
   if (failed > 0) {
     log.warn({ failed }, 'Pushes failed, and will be tried again');
-    await db.update(waitingPushes).set({ hasFailed: true }).where(eq(waitingPushes.parcel, parcel));
+    await db
+      .update(waitingPushes)
+      .set({ hasFailed: true })
+      .where(and(eq(waitingPushes.parcel, parcel), not(waitingPushes.hasFailed)));
     // The library's own backoff soon grows to longer than a trip lasts.
     const waitSeconds = Math.min(FIRST_RETRY_SECONDS * 2 ** failures, LONGEST_RETRY_SECONDS);
     await addJob(db, DELIVERY_TASK, { parcel, failures: failures + 1 }, waitSeconds);
