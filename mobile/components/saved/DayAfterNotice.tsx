@@ -1,4 +1,5 @@
 import { useJourneyWords } from '../../lib/journey/journey-words';
+import { queryFinding } from '../../lib/journey/open-journey';
 import { openResults } from '../../lib/planner/links';
 import type { DeviceTrip } from '../../lib/saved/device-trip';
 import { useDayAfter } from '../../lib/saved/use-day-after';
@@ -14,8 +15,7 @@ export function DayAfterNotice({ trip }: { trip: DeviceTrip }) {
   const remarks = dayAfterRemarks(trip, dayAfter, words);
   if (!dayAfter || remarks.length === 0) return null;
 
-  const search = () =>
-    openResults({ ...trip.query, mode: 'depart', dateTime: dayAfter.journey.plannedDeparture });
+  const search = () => openResults(queryFinding(dayAfter));
   return (
     <Notice
       tone={remarks.some(({ tone }) => tone === 'critical') ? 'critical' : 'late'}

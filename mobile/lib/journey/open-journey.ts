@@ -1,4 +1,5 @@
 import type { Disruption } from '@perron/domain/disruption';
+import type { JourneyQuery } from '@perron/domain/journey-query';
 import type { LiveState } from '@perron/domain/network';
 import type { PlannedJourney } from '@perron/domain/planning';
 import { useQueryClient } from '@tanstack/react-query';
@@ -14,11 +15,18 @@ export interface OpenJourney extends PlannedJourney {
   live?: LiveState;
 }
 
-/** The search that finds this journey again, and how to tell it from the other options. */
-const journeyParams = ({ query, journey }: PlannedJourney) => ({
-  ...queryParams({ ...query, mode: 'depart', dateTime: journey.plannedDeparture }),
-  until: journey.plannedArrival,
-  id: journey.id,
+/** The search that finds this journey again. */
+export const queryFinding = ({ query, journey }: PlannedJourney): JourneyQuery => ({
+  ...query,
+  mode: 'depart',
+  dateTime: journey.plannedDeparture,
+});
+
+/** That search, and how to tell the journey from the other options. */
+const journeyParams = (planned: PlannedJourney) => ({
+  ...queryParams(queryFinding(planned)),
+  until: planned.journey.plannedArrival,
+  id: planned.journey.id,
 });
 
 export const journeyKey = (params: Params) => ['journey', params];
